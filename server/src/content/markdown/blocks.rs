@@ -7,8 +7,9 @@ use super::tables::{convert_table, count_table_lines};
 const CALLOUT_MARKERS: [(&str, &str); 2] = [("[!WARNING]", "warning"), ("[!NOTE]", "note")];
 
 pub(super) fn convert_document(source: &str) -> String {
+    // PostgreSQL rejects NUL, and a byte order mark would hide the markup that follows it.
     let source = source
-        .trim_start_matches('\u{feff}')
+        .replace(['\0', '\u{feff}'], "")
         .replace("\r\n", "\n")
         .replace(['\r', '\u{b}', '\u{c}', '\u{2028}', '\u{2029}'], "\n");
     let lines: Vec<&str> = source.lines().collect();

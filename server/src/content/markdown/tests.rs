@@ -256,3 +256,8 @@ fn plain_text_joins_subscript_to_base() {
     let sheet = render_markdown("HbA_{1c}");
     assert_eq!(sheet.plain_text, "HbA1c");
 }
+
+#[test]
+fn plain_text_omits_nul_characters() {
+    assert_eq!(render_markdown("5 mg\0").plain_text, "5 mg");
+}
