@@ -1,0 +1,14 @@
+/** Defines the React Native APIs that react-native-web lacks. Import it before the app. */
+
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
+
+// A browser has no hardware back button, and react-native-web logs an error on subscription.
+BackHandler.addEventListener = () => ({ remove: () => {} });
+
+// Like react-native-web's announceForAccessibility, these have no browser equivalent.
+AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
+AccessibilityInfo.sendAccessibilityEvent = () => {};
