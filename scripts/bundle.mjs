@@ -1,0 +1,58 @@
+/** Builds both release bundles, rejects development code in them, and compiles them to bytecode. */
+
+import { execFileSync, execSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+const DEV_DIRECTORY = path.resolve('dev') + path.sep;
+const TEST_LOGIN_SUFFIX = '@posolo.test';
+
+/** The compilers that React Native ships, by host. */
+const HERMESC_BINARIES = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
+};
+
+function buildBundle(platform, bundlePath) {
+  // Gradle and Xcode also disable minification for Hermes.
+  execSync(
+    `react-native bundle --platform ${platform} --entry-file index.js --dev false --minify false ` +
+      `--bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`,
+    { stdio: 'inherit' },
+  );
+}
+
+function assertNoDevelopmentCode(bundlePath) {
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const devModules = sources.filter((source) => path.resolve(source).startsWith(DEV_DIRECTORY));
+  if (devModules.length > 0) {
+    throw new Error(`${bundlePath} contains modules from dev/: ${devModules.join(', ')}`);
+  }
+  if (readFileSync(bundlePath, 'utf8').includes(TEST_LOGIN_SUFFIX)) {
+    throw new Error(`${bundlePath} contains a test login ending in ${TEST_LOGIN_SUFFIX}`);
+  }
+}
+
+function compileBytecode(bundlePath, bytecodePath) {
+  const host = `${process.platform}-${process.arch}`;
+  if (!(host in HERMESC_BINARIES)) {
+    console.warn(`Skipped ${bytecodePath}: React Native ships no hermesc for ${host}.`);
+    return;
+  }
+  execFileSync(
+    path.join('node_modules/hermes-compiler/hermesc', HERMESC_BINARIES[host]),
+    ['-O', '-w', '-output-source-map', '-emit-binary', '-out', bytecodePath, bundlePath],
+    { stdio: 'inherit' },
+  );
+  console.log(`${bytecodePath}: ${statSync(bytecodePath).size} bytes`);
+}
+
+mkdirSync('build', { recursive: true });
+for (const platform of ['android', 'ios']) {
+  const bundlePath = `build/index.${platform}.bundle`;
+  buildBundle(platform, bundlePath);
+  assertNoDevelopmentCode(bundlePath);
+  compileBytecode(bundlePath, `build/index.${platform}.hbc`);
+}
