@@ -1,0 +1,3 @@
+<resources>
+    <color name="page_background">#110F28</color>
+</resources>
