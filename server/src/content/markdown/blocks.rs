@@ -26,11 +26,7 @@ fn convert_section(lines: &[&str]) -> String {
         return convert_blocks(lines);
     };
     let mut callout_lines = vec![header_text];
-    callout_lines.extend(
-        lines[1..]
-            .iter()
-            .map_while(|line| strip_callout_prefix(line)),
-    );
+    callout_lines.extend(lines[1..].iter().map_while(|line| strip_callout_prefix(line)));
     format!(
         "\n<aside class=\"{class}\">\n\n{}\n</aside>\n\n{}",
         convert_blocks(&callout_lines),

@@ -46,10 +46,7 @@ fn convert_bold(text: &str, previous: Option<char>) -> Option<Conversion<'_>> {
     if content.is_empty() || content.starts_with(is_padding) || content.ends_with(is_padding) {
         return None;
     }
-    Some((
-        format!("<strong>{}</strong>", convert_inline(content)),
-        remainder,
-    ))
+    Some((format!("<strong>{}</strong>", convert_inline(content)), remainder))
 }
 
 /// Whether the `**` between `before` and `after` is an operator, as in `5**2`.
@@ -67,11 +64,7 @@ fn convert_link(text: &str) -> Option<Conversion<'_>> {
     if !is_https_url || has_nested_link {
         return None;
     }
-    let link = format!(
-        "[{}](<{}>)",
-        convert_inline(label),
-        escape_punctuation(address)
-    );
+    let link = format!("[{}](<{}>)", convert_inline(label), escape_punctuation(address));
     Some((link, remainder))
 }
 

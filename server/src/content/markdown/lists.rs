@@ -40,18 +40,14 @@ impl ListStack {
 
         let (marker, text) = parse_item(line).unzip();
         if let Some(marker) = marker {
-            self.items.push(OpenItem {
-                indent_width,
-                marker,
-            });
+            self.items.push(OpenItem { indent_width, marker });
         }
         let (prefix, needs_separator) = match marker {
             Some(Marker::Bullet) => ("- ".to_owned(), false),
             // CommonMark renumbers items, so a number out of sequence starts a new list.
-            Some(Marker::Number(number)) => (
-                format!("{number}. "),
-                sibling_marker != Some(Marker::Number(number - 1)),
-            ),
+            Some(Marker::Number(number)) => {
+                (format!("{number}. "), sibling_marker != Some(Marker::Number(number - 1)))
+            }
             // CommonMark would append unindented text to the previous item.
             None => (String::new(), sibling_marker.is_some()),
         };

@@ -50,10 +50,7 @@ pub fn render_markdown(markdown: &str) -> RenderedSheet {
     let commonmark = blocks::convert_document(markdown);
     let parser = Parser::new_ext(&commonmark, Options::ENABLE_TABLES);
     let events: Vec<Event> = TextMergeStream::new(parser).collect();
-    RenderedSheet {
-        plain_text: plain_text::extract_plain_text(&events),
-        html: render_html(events),
-    }
+    RenderedSheet { plain_text: plain_text::extract_plain_text(&events), html: render_html(events) }
 }
 
 fn render_html(events: Vec<Event>) -> String {

@@ -32,11 +32,7 @@ pub(super) fn extract_plain_text(events: &[Event]) -> String {
             _ => {}
         }
     }
-    let lines: Vec<&str> = output
-        .lines()
-        .map(str::trim)
-        .filter(|line| !line.is_empty())
-        .collect();
+    let lines: Vec<&str> = output.lines().map(str::trim).filter(|line| !line.is_empty()).collect();
     lines.join("\n")
 }
 
@@ -49,8 +45,6 @@ fn format_superscript(text: &str) -> String {
 }
 
 fn find_superscript_character(character: char) -> Option<char> {
-    let index = BASELINE_CHARACTERS
-        .chars()
-        .position(|baseline| baseline == character)?;
+    let index = BASELINE_CHARACTERS.chars().position(|baseline| baseline == character)?;
     SUPERSCRIPT_CHARACTERS.chars().nth(index)
 }

@@ -56,8 +56,7 @@ fn filter_characters(text: &str, ignored_characters: &str) -> String {
 
 /// Returns each tag of `html`, without its angle brackets, and the text that follows it.
 fn split_tags(html: &str) -> impl Iterator<Item = (&str, &str)> {
-    html.split('<')
-        .filter_map(|fragment| fragment.split_once('>'))
+    html.split('<').filter_map(|fragment| fragment.split_once('>'))
 }
 
 /// Returns the text that a renderer displays for `html`, including list numbers.
@@ -82,11 +81,7 @@ fn extract_visible_text(html: &str) -> String {
         }
         output.push_str(text);
     }
-    output
-        .replace("&lt;", "<")
-        .replace("&gt;", ">")
-        .replace("&nbsp;", " ")
-        .replace("&amp;", "&")
+    output.replace("&lt;", "<").replace("&gt;", ">").replace("&nbsp;", " ").replace("&amp;", "&")
 }
 
 proptest! {

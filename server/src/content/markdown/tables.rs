@@ -20,10 +20,7 @@ pub(super) fn convert_table(header_line: &str, body_lines: &[&str]) -> String {
 
     let header = convert_row(&header, column_count);
     let delimiter = "|---".repeat(column_count);
-    let body: String = rows
-        .iter()
-        .map(|row| convert_row(row, column_count))
-        .collect();
+    let body: String = rows.iter().map(|row| convert_row(row, column_count)).collect();
     format!("\n{header}{delimiter}|\n{body}\n")
 }
 

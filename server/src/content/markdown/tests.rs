@@ -47,20 +47,14 @@ const CLINICAL_TEXTS: &[&str] = &[
 
 #[track_caller]
 fn assert_html(markdown: &str, expected_html: &str) {
-    assert_eq!(
-        render_markdown(markdown).html.replace('\n', ""),
-        expected_html
-    );
+    assert_eq!(render_markdown(markdown).html.replace('\n', ""), expected_html);
 }
 
 /// Substitutes each clinical text for `TEXT` in both templates.
 #[track_caller]
 fn assert_clinical_texts_preserved(markdown_template: &str, html_template: &str) {
     for text in CLINICAL_TEXTS {
-        let escaped_text = text
-            .replace('&', "&amp;")
-            .replace('<', "&lt;")
-            .replace('>', "&gt;");
+        let escaped_text = text.replace('&', "&amp;").replace('<', "&lt;").replace('>', "&gt;");
         assert_html(
             &markdown_template.replace("TEXT", text),
             &html_template.replace("TEXT", &escaped_text),
@@ -126,10 +120,7 @@ fn accepts_byte_order_mark_and_crlf() {
 
 #[test]
 fn renders_bold_text() {
-    assert_html(
-        "**Dose:** (**5 mg**)",
-        "<p><strong>Dose:</strong> (<strong>5 mg</strong>)</p>",
-    );
+    assert_html("**Dose:** (**5 mg**)", "<p><strong>Dose:</strong> (<strong>5 mg</strong>)</p>");
 }
 
 #[test]
@@ -144,10 +135,7 @@ fn preserves_unmatched_bold_marker() {
 
 #[test]
 fn renders_superscript_and_subscript() {
-    assert_html(
-        "10^{9}/L, B_{12}",
-        "<p>10<sup>9</sup>/L, B<sub>12</sub></p>",
-    );
+    assert_html("10^{9}/L, B_{12}", "<p>10<sup>9</sup>/L, B<sub>12</sub></p>");
 }
 
 #[test]
@@ -165,18 +153,12 @@ fn renders_consecutive_numbers_as_one_list() {
 
 #[test]
 fn preserves_list_numbers_out_of_sequence() {
-    assert_html(
-        "2. a\n5. b",
-        r#"<ol start="2"><li>a</li></ol><ol start="5"><li>b</li></ol>"#,
-    );
+    assert_html("2. a\n5. b", r#"<ol start="2"><li>a</li></ol><ol start="5"><li>b</li></ol>"#);
 }
 
 #[test]
 fn nests_lists_by_indentation() {
-    assert_html(
-        "1. a\n  - b\n2. c",
-        "<ol><li>a<ul><li>b</li></ul></li><li>c</li></ol>",
-    );
+    assert_html("1. a\n  - b\n2. c", "<ol><li>a<ul><li>b</li></ul></li><li>c</li></ol>");
 }
 
 #[test]
@@ -207,10 +189,7 @@ fn ends_callout_at_line_without_prefix() {
 
 #[test]
 fn preserves_sign_without_space_in_callout() {
-    assert_html(
-        "> [!NOTE]\n>75 years",
-        r#"<aside class="note"><p>&gt;75 years</p></aside>"#,
-    );
+    assert_html("> [!NOTE]\n>75 years", r#"<aside class="note"><p>&gt;75 years</p></aside>"#);
 }
 
 #[test]

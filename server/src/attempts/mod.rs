@@ -1,0 +1,25 @@
+//! Taking a quiz: start, answer, finish, and the comparison with peers.
+
+mod answer;
+pub mod counters;
+pub mod expiry;
+pub mod feedback;
+pub mod finish;
+mod record;
+pub mod scoring;
+mod start;
+mod statistics;
+mod view;
+
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+use crate::state::AppState;
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(start::start_attempt))
+        .routes(routes!(view::get_attempt))
+        .routes(routes!(answer::submit_answer))
+        .routes(routes!(finish::finish_attempt))
+        .routes(routes!(statistics::get_quiz_statistics))
+}

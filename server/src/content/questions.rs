@@ -1,0 +1,94 @@
+//! Questions of published quiz versions.
+
+use serde::Serialize;
+use sqlx::PgConnection;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+/// A question with its answer key. It does not implement `Serialize`, so that no response can
+/// include it; learners receive a [`QuestionPrompt`].
+#[derive(Clone, Debug)]
+pub struct Question {
+    pub id: Uuid,
+    pub question_key: Uuid,
+    pub stem: String,
+    pub multiple: bool,
+    pub explanation: String,
+    pub points: i32,
+    pub options: Vec<QuestionOption>,
+}
+
+#[derive(Clone, Debug)]
+pub struct QuestionOption {
+    pub id: Uuid,
+    pub option_key: Uuid,
+    pub text: String,
+    pub correct: bool,
+}
+
+/// What a learner sees before answering.
+#[derive(Serialize, ToSchema)]
+pub struct QuestionPrompt {
+    id: Uuid,
+    stem: String,
+    multiple: bool,
+    options: Vec<OptionPrompt>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct OptionPrompt {
+    id: Uuid,
+    text: String,
+}
+
+impl From<&Question> for QuestionPrompt {
+    fn from(question: &Question) -> Self {
+        let options = question
+            .options
+            .iter()
+            .map(|option| OptionPrompt { id: option.id, text: option.text.clone() });
+        Self {
+            id: question.id,
+            stem: question.stem.clone(),
+            multiple: question.multiple,
+            options: options.collect(),
+        }
+    }
+}
+
+/// Loads a version's questions and options in the author's order.
+pub async fn load_questions(
+    connection: &mut PgConnection,
+    quiz_version_id: Uuid,
+) -> sqlx::Result<Vec<Question>> {
+    let rows = sqlx::query!(
+        "SELECT questions.id, question_key, stem, multiple, explanation, points,
+                options.id AS option_id, option_key, options.text, correct
+         FROM questions JOIN options ON options.question_id = questions.id
+         WHERE quiz_version_id = $1
+         ORDER BY questions.position, options.position",
+        quiz_version_id,
+    )
+    .fetch_all(connection)
+    .await?;
+
+    let questions = rows.chunk_by(|left, right| left.id == right.id).map(|option_rows| {
+        let question = &option_rows[0];
+        let options = option_rows.iter().map(|row| QuestionOption {
+            id: row.option_id,
+            option_key: row.option_key,
+            text: row.text.clone(),
+            correct: row.correct,
+        });
+        Question {
+            id: question.id,
+            question_key: question.question_key,
+            stem: question.stem.clone(),
+            multiple: question.multiple,
+            explanation: question.explanation.clone(),
+            points: question.points,
+            options: options.collect(),
+        }
+    });
+    Ok(questions.collect())
+}

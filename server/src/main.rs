@@ -1,0 +1,68 @@
+use std::{net::SocketAddr, sync::Arc};
+
+use anyhow::Context;
+use clap::{Args, Parser};
+use posolo_server::{
+    config::Config,
+    database::{self, DatabaseConfig},
+    http::router,
+    mail::smtp::{SmtpConfig, SmtpMailTransport},
+    runtime,
+    state::{AppState, Services},
+};
+use tokio::net::TcpListener;
+use tracing_subscriber::EnvFilter;
+
+#[derive(Parser)]
+#[command(version, about = "The Posolo API server")]
+enum Command {
+    /// Apply pending migrations, then serve the API and run background jobs.
+    Serve(Box<ServeArguments>),
+    /// Print the OpenAPI document.
+    Openapi,
+}
+
+#[derive(Args)]
+struct ServeArguments {
+    /// Address and port to listen on.
+    #[arg(long, env, default_value = "127.0.0.1:3000")]
+    bind_address: SocketAddr,
+    /// Log filter, such as `info` or `posolo_server=debug`.
+    #[arg(long, env = "RUST_LOG", default_value = "info,sqlx::postgres::notice=warn")]
+    log_filter: String,
+    #[command(flatten)]
+    database: DatabaseConfig,
+    #[command(flatten)]
+    config: Config,
+    #[command(flatten)]
+    smtp: SmtpConfig,
+}
+
+#[tokio::main]
+async fn main() -> anyhow::Result<()> {
+    match Command::parse() {
+        Command::Serve(arguments) => start_server(*arguments).await,
+        Command::Openapi => {
+            println!("{}", router::create_openapi().to_pretty_json()?);
+            Ok(())
+        }
+    }
+}
+
+async fn start_server(arguments: ServeArguments) -> anyhow::Result<()> {
+    tracing_subscriber::fmt()
+        .json()
+        .with_span_list(false)
+        .with_env_filter(EnvFilter::try_new(arguments.log_filter)?)
+        .init();
+
+    let services = Services { mail_transport: Arc::new(SmtpMailTransport::new(&arguments.smtp)?) };
+    let pool = arguments.database.open_pool().await?;
+    database::run_migrations(&pool).await?;
+    let state = AppState::new(pool, arguments.config, services)?;
+    let listener = TcpListener::bind(arguments.bind_address)
+        .await
+        .with_context(|| format!("cannot listen on BIND_ADDRESS {}", arguments.bind_address))?;
+
+    runtime::run_server(listener, router::create_router(state.clone()), state).await
+}

@@ -1,0 +1,33 @@
+use std::sync::Arc;
+
+use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
+
+use crate::{auth::tokens::TokenKeys, config::Config, mail::MailTransport};
+
+/// Clients of external systems. Each entry point supplies its own.
+pub struct Services {
+    pub mail_transport: Arc<dyn MailTransport>,
+}
+
+#[derive(Clone)]
+pub struct AppState {
+    pub pool: PgPool,
+    pub config: Arc<Config>,
+    pub token_keys: Arc<TokenKeys>,
+    pub services: Arc<Services>,
+    /// Cancelled when the process starts to shut down.
+    pub shutdown: CancellationToken,
+}
+
+impl AppState {
+    pub fn new(pool: PgPool, config: Config, services: Services) -> anyhow::Result<Self> {
+        Ok(Self {
+            pool,
+            token_keys: Arc::new(TokenKeys::new(&config.token_secret)?),
+            config: Arc::new(config),
+            services: Arc::new(services),
+            shutdown: CancellationToken::new(),
+        })
+    }
+}

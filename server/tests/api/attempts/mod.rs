@@ -1,0 +1,4 @@
+mod answer;
+mod finish;
+mod start;
+mod statistics;
