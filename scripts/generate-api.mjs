@@ -18,6 +18,21 @@ function generateFiles() {
   );
   writeFileSync(OPENAPI_PATH, openApiJson);
   execSync('orval', { stdio: 'inherit' });
+  writeTextLimits(JSON.parse(openApiJson).components.schemas);
+}
+
+/** Exports the length limits of the string schemas, so that forms apply the server's rules. */
+function writeTextLimits(schemas) {
+  const entries = Object.entries(schemas)
+    .filter(([, schema]) => 'maxLength' in schema)
+    .map(
+      ([name, { minLength, maxLength }]) =>
+        `  ${name}: { minLength: ${minLength}, maxLength: ${maxLength} },\n`,
+    );
+  writeFileSync(
+    path.join(CLIENT_DIRECTORY, 'textLimits.ts'),
+    `export const TEXT_LIMITS = {\n${entries.join('')}};\n`,
+  );
 }
 
 function readGeneratedFiles() {

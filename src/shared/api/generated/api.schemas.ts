@@ -1,0 +1,306 @@
+/**
+ * What an account may use. Each level includes the ones before it.
+ */
+export type AccessLevel = (typeof AccessLevel)[keyof typeof AccessLevel];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const AccessLevel = {
+  unverified: 'unverified',
+  unsubscribed: 'unsubscribed',
+  lapsed: 'lapsed',
+  full: 'full',
+} as const;
+
+export type AccountDisplayName = string | null;
+
+export type AccountProfession = Profession | null;
+
+export interface Account {
+  access: AccessLevel;
+  displayName: AccountDisplayName;
+  email: string;
+  id: string;
+  profession: AccountProfession;
+  role: Role;
+  verification: VerificationStatus;
+}
+
+export interface AnswerRequest {
+  /** @minItems 1 */
+  optionIds: string[];
+  questionId: string;
+}
+
+export type AttemptResultProperty = AttemptResult | null;
+
+export interface Attempt {
+  answers: AttemptAnswer[];
+  id: string;
+  questions: QuestionPrompt[];
+  quizId: string;
+  quizKind: QuizKind;
+  result: AttemptResultProperty;
+  themeId: string;
+  themeTitle: string;
+  /** When true, `questions` and `answers` are empty. */
+  withdrawn: boolean;
+}
+
+export interface AttemptAnswer {
+  feedback: Feedback;
+  questionId: string;
+  /** Score out of 100 after this answer. */
+  runningScore: number;
+  /** Increase of the running score due to this answer. */
+  scoreGain: number;
+}
+
+/**
+ * Best score before this attempt; null for a first attempt.
+ */
+export type AttemptResultPreviousBestScore = number | null;
+
+export interface AttemptResult {
+  finishedAt: string;
+  /** Best score before this attempt; null for a first attempt. */
+  previousBestScore: AttemptResultPreviousBestScore;
+  score: number;
+  /** Whether this attempt or an earlier one validates the quiz. */
+  validated: boolean;
+}
+
+/**
+ * @minLength 1
+ * @maxLength 128
+ */
+export type CurrentPassword = string;
+
+/**
+ * @minLength 1
+ * @maxLength 254
+ */
+export type EmailAddress = string;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  fieldErrors?: FieldError[];
+  /** Technical description, not meant for display. */
+  message: string;
+  retryAfterSeconds?: number;
+}
+
+/**
+ * Cause of a failed request. The app selects its wording and its next screen by this code.
+ */
+export type ErrorCode = (typeof ErrorCode)[keyof typeof ErrorCode];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ErrorCode = {
+  invalid_request: 'invalid_request',
+  unauthenticated: 'unauthenticated',
+  invalid_credentials: 'invalid_credentials',
+  verification_required: 'verification_required',
+  subscription_required: 'subscription_required',
+  role_required: 'role_required',
+  not_found: 'not_found',
+  method_not_allowed: 'method_not_allowed',
+  request_timeout: 'request_timeout',
+  email_taken: 'email_taken',
+  answer_conflict: 'answer_conflict',
+  attempt_incomplete: 'attempt_incomplete',
+  payload_too_large: 'payload_too_large',
+  validation_failed: 'validation_failed',
+  rate_limited: 'rate_limited',
+  internal: 'internal',
+  service_unavailable: 'service_unavailable',
+} as const;
+
+/**
+ * What a learner sees after answering.
+ */
+export interface Feedback {
+  correctOptionIds: string[];
+  explanation: string;
+  outcome: Outcome;
+  selectedOptionIds: string[];
+}
+
+export interface FieldError {
+  field: string;
+  message: string;
+}
+
+export interface LoginRequest {
+  email: EmailAddress;
+  password: CurrentPassword;
+}
+
+/**
+ * @minLength 10
+ * @maxLength 128
+ */
+export type NewPassword = string;
+
+export interface OptionPrompt {
+  id: string;
+  text: string;
+}
+
+export type Outcome = (typeof Outcome)[keyof typeof Outcome];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const Outcome = {
+  correct: 'correct',
+  partial: 'partial',
+  incorrect: 'incorrect',
+} as const;
+
+export interface PeerRank {
+  bestScore: number;
+  /** @minimum 0 */
+  bucketIndex: number;
+  /** Percentage of the other learners whose best score is equal or lower. */
+  percentile: number;
+}
+
+export type Profession = (typeof Profession)[keyof typeof Profession];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const Profession = {
+  physician: 'physician',
+  pharmacist: 'pharmacist',
+  nurse: 'nurse',
+  midwife: 'midwife',
+  dentist: 'dentist',
+  student: 'student',
+  other: 'other',
+} as const;
+
+/**
+ * What a learner sees before answering.
+ */
+export interface QuestionPrompt {
+  id: string;
+  multiple: boolean;
+  options: OptionPrompt[];
+  stem: string;
+}
+
+export type QuizBestScore = number | null;
+
+/**
+ * Number of answers in the open attempt; null when there is none to resume.
+ */
+export type QuizOpenAnswerCount = number | null;
+
+/**
+ * A quiz's current version and the caller's results in it. Questions come with an attempt.
+ */
+export interface Quiz {
+  /** Number of finished attempts. */
+  attemptCount: number;
+  bestScore: QuizBestScore;
+  id: string;
+  kind: QuizKind;
+  /** Number of answers in the open attempt; null when there is none to resume. */
+  openAnswerCount: QuizOpenAnswerCount;
+  questionCount: number;
+  themeId: string;
+  validated: boolean;
+  version: number;
+}
+
+export type QuizKind = (typeof QuizKind)[keyof typeof QuizKind];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const QuizKind = {
+  synthesis: 'synthesis',
+  practical: 'practical',
+} as const;
+
+/**
+ * Learners per best score 0–9, 10–19 … 90–100. Null under 5 learners.
+ */
+export type QuizStatisticsBuckets = number[] | null;
+
+export type QuizStatisticsRank = PeerRank | null;
+
+export interface QuizStatistics {
+  /** Learners per best score 0–9, 10–19 … 90–100. Null under 5 learners. */
+  buckets: QuizStatisticsBuckets;
+  learnerCount: number;
+  rank: QuizStatisticsRank;
+}
+
+export interface RefreshTokenRequest {
+  refreshToken: string;
+}
+
+export interface RegisterRequest {
+  email: EmailAddress;
+  password: NewPassword;
+}
+
+export type Role = (typeof Role)[keyof typeof Role];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const Role = {
+  learner: 'learner',
+  trainer: 'trainer',
+  verifier: 'verifier',
+} as const;
+
+export interface SessionTokens {
+  accessToken: string;
+  refreshToken: string;
+  userId: string;
+}
+
+export interface StartAttemptRequest {
+  quizId: string;
+}
+
+export interface Theme {
+  category: ThemeCategory;
+  id: string;
+  isCurrentWeek: boolean;
+  quizzes: Quiz[];
+  title: string;
+  weekStart: string;
+}
+
+export type ThemeCategory = (typeof ThemeCategory)[keyof typeof ThemeCategory];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ThemeCategory = {
+  drugClass: 'drugClass',
+  drugNews: 'drugNews',
+} as const;
+
+/**
+ * Null on the last page.
+ */
+export type ThemePageNextCursor = string | null;
+
+export interface ThemePage {
+  items: Theme[];
+  /** Null on the last page. */
+  nextCursor: ThemePageNextCursor;
+}
+
+export type VerificationStatus = (typeof VerificationStatus)[keyof typeof VerificationStatus];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const VerificationStatus = {
+  none: 'none',
+  pending: 'pending',
+  approved: 'approved',
+  rejected: 'rejected',
+} as const;
+
+export type ListThemesParams = {
+  /**
+   * `nextCursor` of the previous page. Omit it for the first page.
+   */
+  cursor?: string;
+};

@@ -1,0 +1,5 @@
+export type AccountRoutes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  AccountLoad: undefined;
+};

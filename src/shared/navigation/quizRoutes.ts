@@ -1,0 +1,5 @@
+export type QuizRoutes = {
+  QuizPlayer: { quizId: string };
+  Result: { attemptId: string };
+  AnswerReview: { attemptId: string };
+};

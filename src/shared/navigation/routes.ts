@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { AccountRoutes } from './accountRoutes';
+import type { QuizRoutes } from './quizRoutes';
+import type { SubscriptionRoutes } from './subscriptionRoutes';
+
+export type TabRoutes = {
+  Quizzes: undefined;
+  Sheets: undefined;
+  Progress: undefined;
+  Discussions: undefined;
+  Account: undefined;
+};
+
+export type RootRoutes = { Home: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
+  QuizRoutes &
+  SubscriptionRoutes;
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}
