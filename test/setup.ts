@@ -1,6 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { onlineManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
+
+import { deviceStorage } from '../src/shared/storage/deviceStorage';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -23,3 +26,8 @@ jest.mock(
 );
 
 setUpTests();
+
+beforeEach(async () => {
+  onlineManager.setOnline(true);
+  await deviceStorage.clear();
+});

@@ -36,9 +36,10 @@ body,
   overflow: clip;
 }
 
-/* A phone overlays its scroll indicators and draws no focus ring around a text input. */
+/* A phone overlays its scroll indicators, does not hint fonts, and draws no focus ring around a text input. */
 * {
   scrollbar-width: none;
+  text-rendering: geometricPrecision;
 }
 
 input,

@@ -1,0 +1,9 @@
+import type { TokenStorage } from '../../src/shared/services/TokenStorage';
+
+export const TOKEN_STORAGE_KEY = 'posolo.tokens';
+
+export const browserTokenStorage: TokenStorage = {
+  loadTokens: async () => JSON.parse(localStorage.getItem(TOKEN_STORAGE_KEY) ?? 'null'),
+  saveTokens: async (tokens) => localStorage.setItem(TOKEN_STORAGE_KEY, JSON.stringify(tokens)),
+  clearTokens: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
+};

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { BackgroundTasks } from '../BackgroundTasks';
+import { HomeTabs } from './HomeTabs';
+import { quizScreens } from './quizScreens';
+import { Stack, STACK_OPTIONS } from './stack';
+
+export const ApprovedNavigator = (): ReactElement => (
+  <>
+    <BackgroundTasks />
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+      {quizScreens}
+    </Stack.Navigator>
+  </>
+);

@@ -1,0 +1,16 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { QuizzesScreen } from '../../screens/quiz/QuizzesScreen';
+import type { TabRoutes } from '../../shared/navigation/routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+
+export const HomeTabs = (): ReactElement => (
+  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Screen name="Quizzes" component={QuizzesScreen} />
+  </Tabs.Navigator>
+);

@@ -1,0 +1,85 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+
+import { ApiError, hasErrorCode } from '../../shared/api/ApiError';
+import type { TokenProvider } from '../../shared/api/client';
+import type { SessionTokens } from '../../shared/api/generated/api.schemas';
+import { logOut, refreshSession } from '../../shared/api/generated/auth';
+import { createRequiredContext } from '../../shared/hooks/createRequiredContext';
+import type { TokenStorage } from '../../shared/services/TokenStorage';
+import { userChanged } from './sessionSlice';
+
+/** Owns the tokens, which stay out of the Redux store, and reports the signed-in user to it. */
+export class Session implements TokenProvider {
+  private tokens: SessionTokens | null = null;
+  private pendingRotation: Promise<void> | null = null;
+
+  constructor(
+    private readonly tokenStorage: TokenStorage,
+    private readonly dispatch: Dispatch,
+  ) {}
+
+  getTokens(): SessionTokens | null {
+    return this.tokens;
+  }
+
+  async restoreSession(): Promise<void> {
+    // An unreadable keychain entry leads to the sign-in screen, which replaces it.
+    this.setUser(await this.tokenStorage.loadTokens().catch(() => null));
+  }
+
+  async startSession(tokens: SessionTokens): Promise<void> {
+    await this.tokenStorage.saveTokens(tokens);
+    this.setUser(tokens);
+  }
+
+  /** Signs out at once, even offline. Revocation on the server is best effort. */
+  async endSession(): Promise<void> {
+    if (this.tokens) {
+      logOut({ refreshToken: this.tokens.refreshToken }).catch(() => undefined);
+    }
+    await this.discardTokens();
+  }
+
+  /** Concurrent callers share one request, and a caller whose tokens are outdated needs none. */
+  async refreshTokens(rejectedTokens: SessionTokens): Promise<SessionTokens> {
+    if (this.tokens === rejectedTokens) {
+      this.pendingRotation ??= this.rotateTokens(rejectedTokens).finally(() => {
+        this.pendingRotation = null;
+      });
+      await this.pendingRotation;
+    }
+    if (this.tokens?.userId !== rejectedTokens.userId) {
+      const message = `user_id ${rejectedTokens.userId} is signed out`;
+      throw new ApiError({ code: 'unauthenticated', message });
+    }
+    return this.tokens;
+  }
+
+  private async rotateTokens(oldTokens: SessionTokens): Promise<void> {
+    // Only the server's refusal ends the session; any other failure leaves it for a later retry.
+    const newTokens = await refreshSession({ refreshToken: oldTokens.refreshToken }).catch(
+      (error) => (hasErrorCode(error, 'unauthenticated') ? null : Promise.reject(error)),
+    );
+    if (this.tokens !== oldTokens) {
+      return;
+    }
+    if (newTokens) {
+      this.tokens = newTokens;
+      await this.tokenStorage.saveTokens(newTokens);
+    } else {
+      await this.discardTokens();
+    }
+  }
+
+  private async discardTokens(): Promise<void> {
+    this.setUser(null);
+    await this.tokenStorage.clearTokens();
+  }
+
+  private setUser(tokens: SessionTokens | null): void {
+    this.tokens = tokens;
+    this.dispatch(userChanged(tokens?.userId ?? null));
+  }
+}
+
+export const [SessionContext, useSession] = createRequiredContext<Session>('SessionContext');

@@ -1,0 +1,42 @@
+import type { Quiz, Theme } from '../../shared/api/generated/api.schemas';
+import { i18n } from '../../shared/i18n';
+import { formatShortDate } from '../../shared/text/dates';
+import type { QuizAction } from '../attempts/useQuizEntry';
+
+const QUESTIONS_PER_MINUTE = 2;
+
+export function describeWeek({
+  weekStart,
+  category,
+}: Pick<Theme, 'weekStart' | 'category'>): string {
+  return i18n.t('quiz.weekOf', {
+    date: formatShortDate(weekStart),
+    category: i18n.t(`common.category.${category}`),
+  });
+}
+
+export function describeDuration({ questionCount }: Quiz): string {
+  return i18n.t('quiz.duration', {
+    count: questionCount,
+    minutes: Math.ceil(questionCount / QUESTIONS_PER_MINUTE),
+  });
+}
+
+export function describeOpenAttempt({ openAnswerCount, questionCount }: Quiz): string {
+  return openAnswerCount
+    ? i18n.t('quiz.answeredCount', { answered: openAnswerCount, total: questionCount })
+    : i18n.t('quiz.inProgress');
+}
+
+/** The screen reader's label for a quiz card. */
+export function buildQuizLabel(quiz: Quiz, themeTitle: string, action: QuizAction): string {
+  return [
+    i18n.t(`common.quizName.${quiz.kind}`),
+    themeTitle,
+    quiz.bestScore !== null && i18n.t('quiz.bestScoreLabel', { score: quiz.bestScore }),
+    quiz.validated && i18n.t('quiz.validated'),
+    i18n.t(`quiz.action.${action}`),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

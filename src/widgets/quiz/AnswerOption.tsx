@@ -1,0 +1,88 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ColorToken } from '../../shared/tokens/colors';
+import { RADII, SPACING } from '../../shared/tokens/layout';
+import { createStyleHook } from '../../shared/tokens/useColors';
+import { AppText } from '../../shared/ui/AppText';
+import { SelectionMark } from '../../shared/ui/SelectionMark';
+import { Touchable } from '../../shared/ui/Touchable';
+
+/** `avoided` is a wrong option that the learner did not select. */
+export type OptionGrade = 'correct' | 'incorrect' | 'missed' | 'avoided';
+
+const GRADE_MARKS: Record<OptionGrade, { color: ColorToken; icon?: LucideIcon }> = {
+  correct: { color: 'successText', icon: Check },
+  incorrect: { color: 'dangerText', icon: X },
+  missed: { color: 'successText' },
+  avoided: { color: 'track' },
+};
+
+type AnswerOptionProps = {
+  text: string;
+  kind: 'radio' | 'checkbox';
+  isSelected: boolean;
+  /** Undefined until the question has feedback. */
+  grade?: OptionGrade;
+  /** Undefined once the answer is locked. */
+  onPress?: () => void;
+};
+
+export const AnswerOption = ({
+  text,
+  kind,
+  isSelected,
+  grade,
+  onPress,
+}: AnswerOptionProps): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const mark = grade && GRADE_MARKS[grade];
+
+  return (
+    <Touchable
+      role={kind}
+      aria-checked={isSelected}
+      disabled={!onPress}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selected, grade && styles[grade]]}
+    >
+      <SelectionMark kind={kind} isSelected={isSelected} {...mark} />
+      <AppText color={grade === 'avoided' ? 'textSecondary' : 'textPrimary'} style={styles.text}>
+        {text}
+      </AppText>
+      {grade && grade !== 'avoided' && (
+        <AppText variant="caption" color={mark?.color} maxFontSizeMultiplier={1.3}>
+          {t(`quiz.option.${grade}`)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+};
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    option: {
+      minHeight: 54,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.gap,
+      paddingHorizontal: SPACING.card,
+      paddingVertical: 10,
+      borderRadius: RADII.control,
+      borderWidth: 2,
+      borderColor: colors.surface,
+      backgroundColor: colors.surface,
+    },
+    selected: { borderColor: colors.accent, backgroundColor: colors.accentBackground },
+    correct: { borderColor: colors.successText, backgroundColor: colors.successBackground },
+    incorrect: { borderColor: colors.dangerText, backgroundColor: colors.dangerBackground },
+    missed: { borderColor: colors.successText, borderStyle: 'dashed' },
+    avoided: {},
+    text: { flex: 1 },
+  }),
+);

@@ -1,0 +1,74 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { Feedback, QuestionPrompt } from '../../shared/api/generated/api.schemas';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+import { SPACING } from '../../shared/tokens/layout';
+import { Button } from '../../shared/ui/Button';
+import { Footer } from '../../shared/ui/Footer';
+import { FeedbackPanel } from './FeedbackPanel';
+import { QuestionView } from './QuestionView';
+
+type QuestionPlayerProps = {
+  question: QuestionPrompt;
+  feedback: Feedback | undefined;
+  /** A selection that is locked and queued, and will be graded later. */
+  savedOptionIds?: string[];
+  scoreGain?: number;
+  isSubmitting: boolean;
+  nextLabel: string;
+  onValidate: (optionIds: string[]) => void;
+  onNext: () => void;
+};
+
+/** One question from selection to feedback. Give it the question's id as its `key`. */
+export const QuestionPlayer = ({
+  question,
+  feedback,
+  savedOptionIds,
+  isSubmitting,
+  onValidate,
+  ...panelProps
+}: QuestionPlayerProps): ReactElement => {
+  const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [selectedOptionIds, setSelectedOptionIds] = useState<string[]>([]);
+  const finalOptionIds = feedback?.selectedOptionIds ?? savedOptionIds;
+  useAnnouncement(question.stem);
+
+  return (
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+        // The feedback panel shrinks this view and could cover the graded options.
+        onLayout={() => feedback && scrollViewRef.current?.scrollToEnd({ animated: false })}
+      >
+        <QuestionView
+          question={question}
+          selectedOptionIds={finalOptionIds ?? selectedOptionIds}
+          feedback={feedback}
+          onChange={finalOptionIds || isSubmitting ? undefined : setSelectedOptionIds}
+        />
+      </ScrollView>
+      {finalOptionIds ? (
+        <FeedbackPanel {...panelProps} feedback={feedback} />
+      ) : (
+        <Footer followsKeyboard={false}>
+          <Button
+            label={t('quiz.player.validate')}
+            isDisabled={selectedOptionIds.length === 0}
+            isLoading={isSubmitting}
+            onPress={() => onValidate(selectedOptionIds)}
+          />
+        </Footer>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.gutter, paddingTop: 0 },
+});

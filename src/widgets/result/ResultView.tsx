@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSubscriberNavigation } from '../../features/account/useSubscriberNavigation';
+import type { Attempt, AttemptResult } from '../../shared/api/generated/api.schemas';
+import { useDoubleTapGuard } from '../../shared/hooks/useDoubleTapGuard';
+import { SPACING } from '../../shared/tokens/layout';
+import { Button } from '../../shared/ui/Button';
+import { Card } from '../../shared/ui/Card';
+import { Icon } from '../../shared/ui/Icon';
+import { ListRow } from '../../shared/ui/ListRow';
+import { Notice } from '../../shared/ui/Notice';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { ScrollContent } from '../../shared/ui/ScrollContent';
+import { useStatusBarBackdrop } from '../../shared/ui/useStatusBarBackdrop';
+import { PeerComparison } from './PeerComparison';
+import { ResultHero } from './ResultHero';
+
+export const ResultView = ({
+  attempt,
+  result,
+}: {
+  attempt: Attempt;
+  result: AttemptResult;
+}): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openRoute } = useSubscriberNavigation();
+  const { backdrop, scrollProps } = useStatusBarBackdrop();
+  const isGuarded = useDoubleTapGuard();
+  const { id: attemptId, quizId, quizKind } = attempt;
+
+  if (attempt.withdrawn) {
+    return (
+      <ScrollContent bounces={false}>
+        <ResultHero quizKind={quizKind} result={result} />
+        <Card>
+          <Notice
+            tone="warning"
+            title={t('quiz.result.withdrawnTitle')}
+            message={t('quiz.result.withdrawnMessage')}
+          />
+        </Card>
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <ScrollContent {...scrollProps} bounces={false}>
+        <ResultHero quizKind={quizKind} result={result} />
+        <Card>
+          <PeerComparison quizId={quizId} />
+        </Card>
+        <RowGroup>
+          <ListRow
+            leading={<Icon icon={ListChecks} color="accentText" />}
+            title={t('quiz.result.reviewAnswers')}
+            subtitle={attempt.themeTitle}
+            onPress={() => navigation.navigate('AnswerReview', { attemptId })}
+          />
+        </RowGroup>
+        <View style={styles.actions}>
+          <Button
+            label={t('quiz.action.retake')}
+            isDisabled={isGuarded}
+            onPress={() => openRoute('QuizPlayer', { quizId }, 'replace')}
+          />
+        </View>
+      </ScrollContent>
+      {backdrop}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.gap, marginTop: 'auto' },
+});
