@@ -5,11 +5,11 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
 import type { Services } from '../../src/shared/services/environment';
 import { createDevConfig } from '../config';
-import { browserTokenStorage } from './browserTokenStorage';
+import { browserServices } from './browserServices';
 import { PhoneFrame } from './PhoneFrame';
 
 const config = createDevConfig(`${location.origin}/api`);
-const services: Services = { tokenStorage: browserTokenStorage };
+const services: Services = { ...browserServices };
 
 createRoot(document.getElementById('root')!).render(
   <PhoneFrame>

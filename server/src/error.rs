@@ -21,17 +21,32 @@ pub enum ErrorCode {
     VerificationRequired,
     SubscriptionRequired,
     RoleRequired,
+    PostingSuspended,
     NotFound,
     MethodNotAllowed,
     RequestTimeout,
     EmailTaken,
     AnswerConflict,
     AttemptIncomplete,
+    StateConflict,
+    SubmissionOutdated,
+    ReceiptOwnedByAnotherAccount,
+    EditConflict,
+    WeekTaken,
+    PublishBlocked,
     PayloadTooLarge,
     ValidationFailed,
+    IncorrectPassword,
+    InvalidCode,
+    InvalidImage,
+    ReceiptInvalid,
+    ReceiptWrongApp,
+    ReceiptUnknownProduct,
+    StoreNotConfigured,
     RateLimited,
     Internal,
     ServiceUnavailable,
+    StoreUnavailable,
 }
 
 impl From<ErrorCode> for StatusCode {
@@ -40,16 +55,33 @@ impl From<ErrorCode> for StatusCode {
         match code {
             InvalidRequest => Self::BAD_REQUEST,
             Unauthenticated | InvalidCredentials => Self::UNAUTHORIZED,
-            VerificationRequired | SubscriptionRequired | RoleRequired => Self::FORBIDDEN,
+            VerificationRequired | SubscriptionRequired | RoleRequired | PostingSuspended => {
+                Self::FORBIDDEN
+            }
             NotFound => Self::NOT_FOUND,
             MethodNotAllowed => Self::METHOD_NOT_ALLOWED,
             RequestTimeout => Self::REQUEST_TIMEOUT,
-            EmailTaken | AnswerConflict | AttemptIncomplete => Self::CONFLICT,
+            EmailTaken
+            | AnswerConflict
+            | AttemptIncomplete
+            | StateConflict
+            | SubmissionOutdated
+            | ReceiptOwnedByAnotherAccount
+            | EditConflict
+            | WeekTaken
+            | PublishBlocked => Self::CONFLICT,
             PayloadTooLarge => Self::PAYLOAD_TOO_LARGE,
-            ValidationFailed => Self::UNPROCESSABLE_ENTITY,
+            ValidationFailed
+            | IncorrectPassword
+            | InvalidCode
+            | InvalidImage
+            | ReceiptInvalid
+            | ReceiptWrongApp
+            | ReceiptUnknownProduct
+            | StoreNotConfigured => Self::UNPROCESSABLE_ENTITY,
             RateLimited => Self::TOO_MANY_REQUESTS,
             Internal => Self::INTERNAL_SERVER_ERROR,
-            ServiceUnavailable => Self::SERVICE_UNAVAILABLE,
+            ServiceUnavailable | StoreUnavailable => Self::SERVICE_UNAVAILABLE,
         }
     }
 }

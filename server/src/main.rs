@@ -9,6 +9,7 @@ use posolo_server::{
     mail::smtp::{SmtpConfig, SmtpMailTransport},
     runtime,
     state::{AppState, Services},
+    subscriptions::{StoreConfig, Stores},
 };
 use tokio::net::TcpListener;
 use tracing_subscriber::EnvFilter;
@@ -36,6 +37,8 @@ struct ServeArguments {
     config: Config,
     #[command(flatten)]
     smtp: SmtpConfig,
+    #[command(flatten)]
+    stores: StoreConfig,
 }
 
 #[tokio::main]
@@ -56,7 +59,11 @@ async fn start_server(arguments: ServeArguments) -> anyhow::Result<()> {
         .with_env_filter(EnvFilter::try_new(arguments.log_filter)?)
         .init();
 
-    let services = Services { mail_transport: Arc::new(SmtpMailTransport::new(&arguments.smtp)?) };
+    let services = Services {
+        mail_transport: Arc::new(SmtpMailTransport::new(&arguments.smtp)?),
+        stores: Stores::from_config(&arguments.stores)?,
+        push_sender: None,
+    };
     let pool = arguments.database.open_pool().await?;
     database::run_migrations(&pool).await?;
     let state = AppState::new(pool, arguments.config, services)?;

@@ -6,7 +6,7 @@ use tokio::{
     signal::unix::{SignalKind, signal},
 };
 
-use crate::{http::server::serve_connections, jobs, state::AppState};
+use crate::{http::server::serve_connections, jobs, realtime, state::AppState};
 
 /// Serves `router` and runs jobs until SIGINT or SIGTERM, then lets work in progress finish.
 pub async fn run_server(
@@ -29,6 +29,7 @@ pub async fn run_server(
     tokio::join!(
         cancel_on_signal,
         serve_connections(listener, router, state.shutdown.clone()),
+        realtime::run_listener(&state),
         jobs::worker::run_worker(&state),
         jobs::schedule::run_scheduler(&state),
     );

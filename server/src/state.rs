@@ -3,11 +3,17 @@ use std::sync::Arc;
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
 
-use crate::{auth::tokens::TokenKeys, config::Config, mail::MailTransport};
+use crate::{
+    auth::tokens::TokenKeys, config::Config, mail::MailTransport, notifications::PushSender,
+    realtime::RoomRegistry, subscriptions::Stores,
+};
 
 /// Clients of external systems. Each entry point supplies its own.
 pub struct Services {
     pub mail_transport: Arc<dyn MailTransport>,
+    pub stores: Stores,
+    /// Without one, new themes are announced by mail.
+    pub push_sender: Option<Arc<dyn PushSender>>,
 }
 
 #[derive(Clone)]
@@ -16,6 +22,8 @@ pub struct AppState {
     pub config: Arc<Config>,
     pub token_keys: Arc<TokenKeys>,
     pub services: Arc<Services>,
+    /// The sockets connected to this instance.
+    pub rooms: Arc<RoomRegistry>,
     /// Cancelled when the process starts to shut down.
     pub shutdown: CancellationToken,
 }
@@ -27,6 +35,7 @@ impl AppState {
             token_keys: Arc::new(TokenKeys::new(&config.token_secret)?),
             config: Arc::new(config),
             services: Arc::new(services),
+            rooms: Arc::default(),
             shutdown: CancellationToken::new(),
         })
     }

@@ -2,6 +2,8 @@
 
 mod accounts;
 mod database;
+mod fake_push;
+mod fake_store;
 mod file_mail;
 mod seed;
 mod themes;
@@ -76,12 +78,16 @@ async fn start_server(arguments: Arguments) -> anyhow::Result<()> {
     fs::create_dir_all(&config.proof_directory).await?;
     let services = Services {
         mail_transport: Arc::new(FileMailTransport::create(data_directory.join("mail")).await?),
+        stores: fake_store::create_stores(&pool),
+        push_sender: Some(Arc::new(fake_push::FakePushSender)),
     };
     let state = AppState::new(pool, config, services)?;
     seed::seed_database(&state).await.context("cannot seed the database")?;
 
-    let dev_router =
-        accounts::create_router().merge(themes::create_router()).with_state(state.clone());
+    let dev_router = accounts::create_router()
+        .merge(themes::create_router())
+        .merge(fake_store::create_router())
+        .with_state(state.clone());
     let router = create_router(state.clone()).nest("/dev", dev_router);
     let listener = TcpListener::bind(arguments.bind_address)
         .await

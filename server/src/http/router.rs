@@ -6,9 +6,11 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::{health, middleware::apply_middleware, openapi::complete_document};
 use crate::{
-    accounts, attempts, auth, content,
+    accounts, attempts, auth, authoring, content, discussions,
     error::{ApiError, ErrorCode},
+    messages, notifications, progress, realtime, repetition, revisions, sheets,
     state::AppState,
+    subscriptions, verification,
 };
 
 fn collect_routes() -> OpenApiRouter<AppState> {
@@ -17,7 +19,18 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(accounts::create_router())
         .merge(attempts::create_router())
         .merge(auth::create_router())
+        .merge(authoring::create_router())
         .merge(content::create_router())
+        .merge(discussions::create_router())
+        .merge(messages::create_router())
+        .merge(notifications::create_router())
+        .merge(progress::create_router())
+        .merge(realtime::create_router())
+        .merge(repetition::create_router())
+        .merge(revisions::create_router())
+        .merge(sheets::create_router())
+        .merge(subscriptions::create_router())
+        .merge(verification::create_router())
 }
 
 pub fn create_router(state: AppState) -> Router {

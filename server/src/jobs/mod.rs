@@ -6,7 +6,10 @@ pub mod worker;
 
 use serde::{Deserialize, Serialize};
 
-use crate::{attempts, auth, mail::Mail, rate_limit, state::AppState};
+use crate::{
+    accounts, attempts, auth, mail::Mail, notifications, rate_limit, state::AppState,
+    subscriptions, verification,
+};
 
 /// A job can run more than once, so each is idempotent. Its JSON form is stored data: a later
 /// release must still deserialise it.
@@ -14,6 +17,12 @@ use crate::{attempts, auth, mail::Mail, rate_limit, state::AppState};
 #[serde(tag = "type", content = "arguments")]
 pub enum Job {
     SendMail(Mail),
+    SendEmailCode(accounts::SendEmailCode),
+    DeleteProof(verification::DeleteProof),
+    AcknowledgePurchase(subscriptions::AcknowledgePurchase),
+    NotifyLearners(notifications::NotifyLearners),
+    AnnounceVisibleThemes,
+    RecheckSubscriptions,
     DiscardIdleAttempts,
     ReconcileStatistics,
     PurgeExpiredRecords,
@@ -24,10 +33,17 @@ impl Job {
         let pool = &state.pool;
         match self {
             Self::SendMail(mail) => state.services.mail_transport.send_mail(mail).await?,
+            Self::SendEmailCode(job) => job.run(state).await?,
+            Self::DeleteProof(job) => job.run(state).await?,
+            Self::AcknowledgePurchase(job) => job.run(state).await?,
+            Self::NotifyLearners(job) => job.run(state).await?,
+            Self::AnnounceVisibleThemes => notifications::announce_visible_themes(state).await?,
+            Self::RecheckSubscriptions => subscriptions::recheck_subscriptions(state).await?,
             Self::DiscardIdleAttempts => attempts::expiry::discard_idle_attempts(pool).await?,
             Self::ReconcileStatistics => attempts::counters::reconcile_counters(pool).await?,
             Self::PurgeExpiredRecords => {
                 auth::sessions::purge_expired_sessions(pool).await?;
+                accounts::purge_expired_codes(state).await?;
                 rate_limit::purge_expired_events(pool).await?;
                 queue::purge_finished_jobs(pool).await?;
             }

@@ -12,6 +12,8 @@ const CHECK_INTERVAL: Duration = Duration::from_secs(15);
 
 /// Name, interval and job.
 const SCHEDULE: &[(&str, Duration, Job)] = &[
+    ("announce_visible_themes", Duration::from_mins(1), Job::AnnounceVisibleThemes),
+    ("recheck_subscriptions", Duration::from_mins(15), Job::RecheckSubscriptions),
     ("discard_idle_attempts", Duration::from_mins(15), Job::DiscardIdleAttempts),
     ("reconcile_statistics", Duration::from_hours(24), Job::ReconcileStatistics),
     ("purge_expired_records", Duration::from_hours(1), Job::PurgeExpiredRecords),

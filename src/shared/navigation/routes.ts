@@ -2,7 +2,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountRoutes } from './accountRoutes';
+import type { DiscussionRoutes } from './discussionRoutes';
+import type { EditorRoutes } from './editorRoutes';
+import type { MessageRoutes } from './messageRoutes';
 import type { QuizRoutes } from './quizRoutes';
+import type { SheetRoutes } from './sheetRoutes';
 import type { SubscriptionRoutes } from './subscriptionRoutes';
 
 export type TabRoutes = {
@@ -15,6 +19,10 @@ export type TabRoutes = {
 
 export type RootRoutes = { Home: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
   QuizRoutes &
+  SheetRoutes &
+  DiscussionRoutes &
+  MessageRoutes &
+  EditorRoutes &
   SubscriptionRoutes;
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +12,7 @@ import { useDoubleTapGuard } from '../../shared/hooks/useDoubleTapGuard';
 import { SPACING } from '../../shared/tokens/layout';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
+import { EqualColumns } from '../../shared/ui/EqualColumns';
 import { Icon } from '../../shared/ui/Icon';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Notice } from '../../shared/ui/Notice';
@@ -31,7 +34,7 @@ export const ResultView = ({
   const { openRoute } = useSubscriberNavigation();
   const { backdrop, scrollProps } = useStatusBarBackdrop();
   const isGuarded = useDoubleTapGuard();
-  const { id: attemptId, quizId, quizKind } = attempt;
+  const { id: attemptId, quizId, quizKind, themeId, themeTitle } = attempt;
 
   if (attempt.withdrawn) {
     return (
@@ -58,11 +61,25 @@ export const ResultView = ({
           <ListRow
             leading={<Icon icon={ListChecks} color="accentText" />}
             title={t('quiz.result.reviewAnswers')}
-            subtitle={attempt.themeTitle}
+            subtitle={themeTitle}
             onPress={() => navigation.navigate('AnswerReview', { attemptId })}
           />
         </RowGroup>
         <View style={styles.actions}>
+          <EqualColumns minColumnWidth={168}>
+            <Button
+              variant="tinted"
+              icon={BookOpen}
+              label={t('quiz.result.openSheet')}
+              onPress={() => navigation.navigate('Sheet', { themeId })}
+            />
+            <Button
+              variant="tinted"
+              icon={MessageCircle}
+              label={t('quiz.result.discussTheme')}
+              onPress={() => navigation.navigate('Threads', { themeId, themeTitle })}
+            />
+          </EqualColumns>
           <Button
             label={t('quiz.action.retake')}
             isDisabled={isGuarded}

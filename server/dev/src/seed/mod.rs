@@ -2,6 +2,11 @@
 
 mod accounts;
 mod attempts;
+mod conversations;
+mod discussions;
+mod drafts;
+mod proofs;
+mod revisions;
 mod themes;
 
 use std::{
@@ -46,6 +51,11 @@ pub async fn seed_database(state: &AppState) -> anyhow::Result<()> {
         themes: themes::seed_themes(&mut transaction, state.config.time_zone).await?,
     };
     attempts::seed_attempts(&mut transaction, &ids).await?;
+    proofs::seed_proofs(&mut transaction, state, &ids).await?;
+    revisions::seed_revisions(&mut transaction, state, &ids).await?;
+    discussions::seed_discussions(&mut transaction, &ids).await?;
+    conversations::seed_conversations(&mut transaction, &ids).await?;
+    drafts::seed_drafts(&mut transaction, state, &ids).await?;
     Ok(transaction.commit().await?)
 }
 

@@ -12,29 +12,19 @@ fn assert_error(text: &str, line_number: usize, cause: ImportErrorCause) {
 
 #[test]
 fn rejects_question_31() {
-    assert_error(
-        &format!("Safe?\n{BODY}\n").repeat(31),
-        121,
-        TooManyQuestions,
-    );
+    assert_error(&format!("Safe?\n{BODY}\n").repeat(31), 121, TooManyQuestions);
 }
 
 #[test]
 fn rejects_option_11() {
-    let options: String = ('A'..='K')
-        .map(|letter| format!("{letter}. Dose\n"))
-        .collect();
+    let options: String = ('A'..='K').map(|letter| format!("{letter}. Dose\n")).collect();
     assert_error(&format!("Which?\n{options}ANSWER: A"), 12, TooManyOptions);
 }
 
 #[test]
 fn rejects_answer_that_is_not_a_list_of_distinct_letters() {
     for value in ["", "A or B", "A/B", "A-B", "AB", "A, A", "2", "B. Yes"] {
-        assert_error(
-            &format!("Safe?\nA. Yes\nB. No\nANSWER: {value}"),
-            4,
-            InvalidAnswer,
-        );
+        assert_error(&format!("Safe?\nA. Yes\nB. No\nANSWER: {value}"), 4, InvalidAnswer);
     }
 }
 
@@ -57,11 +47,7 @@ fn rejects_first_question_without_stem() {
 
 #[test]
 fn rejects_later_question_without_stem() {
-    assert_error(
-        &format!("Safe?\n{BODY}\nEXPLANATION: Yes.\n{BODY}"),
-        6,
-        MissingStem,
-    );
+    assert_error(&format!("Safe?\n{BODY}\nEXPLANATION: Yes.\n{BODY}"), 6, MissingStem);
 }
 
 #[test]
@@ -96,11 +82,7 @@ fn rejects_missing_answer_at_end_of_text() {
 
 #[test]
 fn rejects_missing_answer_before_next_question() {
-    assert_error(
-        &format!("Safe?\nA. Yes\nB. No\n\nTreat?\n{BODY}"),
-        2,
-        MissingAnswer,
-    );
+    assert_error(&format!("Safe?\nA. Yes\nB. No\n\nTreat?\n{BODY}"), 2, MissingAnswer);
 }
 
 #[test]
@@ -125,11 +107,7 @@ fn rejects_paragraph_between_options() {
 
 #[test]
 fn rejects_mail_signature() {
-    assert_error(
-        &format!("Safe?\n{BODY}\nEXPLANATION: Yes.\n\nRegards,\nAna"),
-        7,
-        UnexpectedText,
-    );
+    assert_error(&format!("Safe?\n{BODY}\nEXPLANATION: Yes.\n\nRegards,\nAna"), 7, UnexpectedText);
 }
 
 #[test]
@@ -148,29 +126,17 @@ fn rejects_partial_mail_quoting() {
 
 #[test]
 fn rejects_line_that_may_be_title_or_stem() {
-    assert_error(
-        &format!("Man, 82, CrCl 25 mL/min\n\nTreat?\n{BODY}"),
-        1,
-        AmbiguousTitle,
-    );
+    assert_error(&format!("Man, 82, CrCl 25 mL/min\n\nTreat?\n{BODY}"), 1, AmbiguousTitle);
 }
 
 #[test]
 fn rejects_case_description_above_question_number() {
-    assert_error(
-        &format!("A man has AF.\n\n1. Treat?\n{BODY}"),
-        1,
-        AmbiguousTitle,
-    );
+    assert_error(&format!("A man has AF.\n\n1. Treat?\n{BODY}"), 1, AmbiguousTitle);
 }
 
 #[test]
 fn rejects_wrapped_option_that_starts_with_next_letter() {
-    assert_error(
-        "Cause?\nA. None\nB. Toxigenic\nC. difficile\nANSWER: B",
-        4,
-        AmbiguousOption,
-    );
+    assert_error("Cause?\nA. None\nB. Toxigenic\nC. difficile\nANSWER: B", 4, AmbiguousOption);
 }
 
 #[test]
@@ -193,11 +159,7 @@ fn rejects_paragraph_between_explanation_and_unnumbered_stem() {
 
 #[test]
 fn rejects_unlabelled_explanation() {
-    assert_error(
-        &format!("Safe?\n{BODY}\nIt is safe.\n\nTreat?\n{BODY}"),
-        5,
-        AmbiguousStemStart,
-    );
+    assert_error(&format!("Safe?\n{BODY}\nIt is safe.\n\nTreat?\n{BODY}"), 5, AmbiguousStemStart);
 }
 
 #[test]

@@ -17,11 +17,8 @@ pub(super) struct Fields {
 }
 
 pub(super) fn parse_fields(lines: &[Line], option_texts: &[String]) -> Result<Fields, ImportError> {
-    let mut fields = Fields {
-        correct_indexes: Vec::new(),
-        explanation: String::new(),
-        points: DEFAULT_POINTS,
-    };
+    let mut fields =
+        Fields { correct_indexes: Vec::new(), explanation: String::new(), points: DEFAULT_POINTS };
     let mut parsed_names = Vec::new();
     for (line_index, line) in lines.iter().enumerate() {
         let Some((name, value)) = parse_field_label(&line.text) else {

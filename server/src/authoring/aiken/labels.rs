@@ -77,10 +77,7 @@ fn starts_with_species_name(line: &str) -> bool {
     let Some((genus, suffix)) = line.split_once('.') else {
         return false;
     };
-    let epithet = suffix
-        .trim_start()
-        .split(|character: char| !character.is_alphabetic())
-        .next();
+    let epithet = suffix.trim_start().split(|character: char| !character.is_alphabetic()).next();
     epithet.is_some_and(|epithet| SPECIES_NAMES.contains(&format!("{genus}. {epithet}").as_str()))
 }
 
@@ -105,10 +102,7 @@ pub(super) fn parse_field_label(line: &str) -> Option<(FieldName, &str)> {
 /// Parses `1. text`, `1) text`, `(1) text`, `Q1: text` or `Question 1` into the number and text.
 pub(super) fn parse_number_label(line: &str) -> Option<(u16, &str)> {
     let after_keyword = strip_keyword(line, "question").or_else(|| strip_keyword(line, "q"));
-    let label = after_keyword
-        .or(line.strip_prefix('('))
-        .unwrap_or(line)
-        .trim_start();
+    let label = after_keyword.or(line.strip_prefix('(')).unwrap_or(line).trim_start();
     let digit_count = label.bytes().take_while(u8::is_ascii_digit).count();
     let (digits, suffix) = label.split_at(digit_count);
     let number = digits.parse().ok()?;
@@ -140,6 +134,5 @@ fn strip_separator(text: &str) -> Option<&str> {
 
 /// A tab separates a label from its value only if it is the line's only tab.
 fn strip_tab_separator(text: &str) -> Option<&str> {
-    text.strip_prefix('\t')
-        .filter(|value| !value.contains('\t'))
+    text.strip_prefix('\t').filter(|value| !value.contains('\t'))
 }

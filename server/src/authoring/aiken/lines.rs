@@ -4,9 +4,8 @@ use super::labels::{FieldName, parse_field_label, parse_number_label, parse_opti
 use super::{ImportError, ImportErrorCause};
 
 /// Includes the vertical tab, which Word uses for a manual line break.
-const LINE_TERMINATORS: [char; 7] = [
-    '\n', '\r', '\u{b}', '\u{c}', '\u{85}', '\u{2028}', '\u{2029}',
-];
+const LINE_TERMINATORS: [char; 7] =
+    ['\n', '\r', '\u{b}', '\u{c}', '\u{85}', '\u{2028}', '\u{2029}'];
 /// NUL, which PostgreSQL rejects, the byte order mark, zero-width space and directional marks.
 const INVISIBLE_CHARACTERS: [char; 5] = ['\0', '\u{feff}', '\u{200b}', '\u{200e}', '\u{200f}'];
 
@@ -47,10 +46,7 @@ impl Line {
     }
 
     pub(super) fn to_error(&self, cause: ImportErrorCause) -> ImportError {
-        ImportError {
-            line_number: self.number,
-            cause,
-        }
+        ImportError { line_number: self.number, cause }
     }
 }
 
@@ -61,10 +57,8 @@ pub(super) fn read_lines(text: &str) -> Result<Vec<Line>, ImportError> {
 
     let mut lines = Vec::new();
     for (number, text) in (1..).zip(line_texts) {
-        let line = Line {
-            number,
-            text: if is_horizontal_rule(text) { "" } else { text }.to_owned(),
-        };
+        let line =
+            Line { number, text: if is_horizontal_rule(text) { "" } else { text }.to_owned() };
         if is_quoted_label(text) {
             return Err(line.to_error(ImportErrorCause::InconsistentQuoting));
         }
@@ -122,11 +116,7 @@ pub(super) fn split_before(
 
 pub(super) fn trim_blank_lines(lines: &[Line]) -> &[Line] {
     let (_, lines) = split_before(lines, |line| !line.is_blank());
-    let blank_count = lines
-        .iter()
-        .rev()
-        .take_while(|line| line.is_blank())
-        .count();
+    let blank_count = lines.iter().rev().take_while(|line| line.is_blank()).count();
     &lines[..lines.len() - blank_count]
 }
 
@@ -142,11 +132,7 @@ pub(super) fn reject_detached_text(lines: &[Line]) -> Result<(), ImportError> {
 /// Joins `first_text` and `following_lines`, with one blank line between paragraphs.
 pub(super) fn join_lines(first_text: &str, following_lines: &[Line]) -> String {
     let mut texts = vec![collapse_whitespace(first_text)];
-    texts.extend(
-        following_lines
-            .iter()
-            .map(|line| collapse_whitespace(&line.text)),
-    );
+    texts.extend(following_lines.iter().map(|line| collapse_whitespace(&line.text)));
     texts.dedup_by(|text, previous_text| text.is_empty() && previous_text.is_empty());
     texts.join("\n").trim().to_owned()
 }

@@ -94,10 +94,7 @@ fn split_before_next_options(lines: &[Line]) -> (&[Line], &[Line]) {
         && let [_, following_lines @ ..] = after
     {
         let (list_lines, remainder) = split_before(following_lines, Line::is_first_option);
-        if !list_lines
-            .iter()
-            .any(|line| line.has_field_name(FieldName::Answer))
-        {
+        if !list_lines.iter().any(|line| line.has_field_name(FieldName::Answer)) {
             return lines.split_at(lines.len() - remainder.len());
         }
     }

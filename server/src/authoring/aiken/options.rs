@@ -13,9 +13,7 @@ pub(super) fn split_option_lines(lines: &[Line]) -> Result<(&[Line], &[Line]), I
         let (own_lines, next_options) = split_before(following_lines, Line::is_first_option);
         let reaches_next_question = !next_options.is_empty()
             && own_lines.iter().any(Line::is_option)
-            && trim_blank_lines(own_lines)
-                .last()
-                .is_some_and(|line| !line.is_option());
+            && trim_blank_lines(own_lines).last().is_some_and(|line| !line.is_option());
         if remainder.is_empty() || reaches_next_question {
             return Err(first_option.to_error(ImportErrorCause::MissingAnswer));
         }
@@ -52,9 +50,8 @@ pub(super) fn parse_options(lines: &[Line]) -> Result<Vec<String>, ImportError> 
 
 fn validate_continuation(lines: &[Line], next_option_index: usize) -> Result<(), ImportError> {
     let (wrapped_lines, _) = split_before(lines, Line::is_blank);
-    if let Some(line) = wrapped_lines
-        .iter()
-        .find(|line| starts_with_letter(&line.text, next_option_index))
+    if let Some(line) =
+        wrapped_lines.iter().find(|line| starts_with_letter(&line.text, next_option_index))
     {
         return Err(line.to_error(ImportErrorCause::AmbiguousOption));
     }
@@ -63,9 +60,7 @@ fn validate_continuation(lines: &[Line], next_option_index: usize) -> Result<(),
 
 /// Whether the first word of `text` is the letter at `letter_index`, as in `D deficiency`.
 fn starts_with_letter(text: &str, letter_index: usize) -> bool {
-    let mut characters = text
-        .chars()
-        .skip_while(|character| !character.is_alphanumeric());
+    let mut characters = text.chars().skip_while(|character| !character.is_alphanumeric());
     characters.next().and_then(get_letter_index) == Some(letter_index)
         && !characters.next().is_some_and(char::is_alphanumeric)
         && !starts_with_abbreviation(text.trim_start_matches('('))

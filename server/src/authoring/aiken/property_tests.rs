@@ -108,11 +108,7 @@ prop_compose! {
 
 fn format_question(question: &ParsedQuestion, number: usize, format: &TextFormat) -> String {
     let apply_case = |label: &str| {
-        if format.is_lowercase {
-            label.to_lowercase()
-        } else {
-            label.to_owned()
-        }
+        if format.is_lowercase { label.to_lowercase() } else { label.to_owned() }
     };
     let mut blocks = vec![format.number_label.replace('#', &number.to_string()) + &question.stem];
     let mut correct_letters = Vec::new();
@@ -140,10 +136,8 @@ fn format_questions(questions: &[ParsedQuestion], format: &TextFormat) -> String
     for (number, question) in (1..).zip(questions) {
         text.push_str(&format_question(question, number, format));
     }
-    let text: String = text
-        .lines()
-        .flat_map(|line| [format.line_prefix, line, format.line_terminator])
-        .collect();
+    let text: String =
+        text.lines().flat_map(|line| [format.line_prefix, line, format.line_terminator]).collect();
     format.byte_order_mark.to_owned() + &text.replace(' ', format.space)
 }
 

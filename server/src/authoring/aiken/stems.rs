@@ -28,10 +28,9 @@ pub(super) fn parse_stem(lines: &[Line]) -> String {
 pub(super) fn find_first_stem(lines: &[Line], has_options: bool) -> Result<&[Line], ImportError> {
     let lines = trim_blank_lines(lines);
     match lines.first() {
-        None if !has_options => Err(ImportError {
-            line_number: 1,
-            cause: ImportErrorCause::NoQuestions,
-        }),
+        None if !has_options => {
+            Err(ImportError { line_number: 1, cause: ImportErrorCause::NoQuestions })
+        }
         Some(line) if !has_options || lines.iter().any(Line::is_field) => {
             Err(line.to_error(ImportErrorCause::TooFewOptions))
         }
@@ -47,9 +46,7 @@ fn strip_title(mut lines: &[Line]) -> Result<&[Line], ImportError> {
     {
         lines = trim_blank_lines(remainder);
     }
-    let Some(first_line) = lines
-        .first()
-        .filter(|line| line.parse_question_number().is_none())
+    let Some(first_line) = lines.first().filter(|line| line.parse_question_number().is_none())
     else {
         return Ok(lines);
     };
@@ -142,10 +139,7 @@ fn find_unnumbered_stem<'a>(field_lines: &[Line], text_lines: &'a [Line]) -> Opt
 fn reject_section_heading(lines: &[Line]) -> Result<(), ImportError> {
     let (_, text_lines) = split_after_last_field(lines);
     let (_, detached_lines) = split_before(text_lines, Line::is_blank);
-    match trim_blank_lines(detached_lines)
-        .rsplit(Line::is_blank)
-        .next()
-    {
+    match trim_blank_lines(detached_lines).rsplit(Line::is_blank).next() {
         Some([line]) if !ends_sentence(line) => {
             Err(line.to_error(ImportErrorCause::UnexpectedText))
         }

@@ -11,10 +11,7 @@ fn parse_first_question(text: &str) -> ParsedQuestion {
 #[track_caller]
 fn assert_stems(text: &str, expected_stems: &[&str]) {
     let questions = parse_questions(text).unwrap();
-    let stems: Vec<&str> = questions
-        .iter()
-        .map(|question| question.stem.as_str())
-        .collect();
+    let stems: Vec<&str> = questions.iter().map(|question| question.stem.as_str()).collect();
     assert_eq!(stems, expected_stems);
 }
 
@@ -27,15 +24,8 @@ fn assert_first_explanation(text: &str, expected_explanation: &str) {
 fn parses_every_field() {
     let text = "Which inhibit factor Xa?\nA. Apixaban\nB. Dabigatran\nC. Edoxaban\n\
                 ANSWER: A, C\nEXPLANATION: Dabigatran inhibits thrombin.\nPOINTS: 2";
-    let expected_options = [
-        ("Apixaban", true),
-        ("Dabigatran", false),
-        ("Edoxaban", true),
-    ]
-    .map(|(text, correct)| ParsedOption {
-        text: text.to_owned(),
-        correct,
-    });
+    let expected_options = [("Apixaban", true), ("Dabigatran", false), ("Edoxaban", true)]
+        .map(|(text, correct)| ParsedOption { text: text.to_owned(), correct });
     let expected_question = ParsedQuestion {
         stem: "Which inhibit factor Xa?".to_owned(),
         multiple: true,
@@ -86,50 +76,32 @@ fn preserves_stem_line_with_letter_other_than_a() {
 
 #[test]
 fn preserves_stem_that_starts_with_species() {
-    assert_stems(
-        &format!("A. baumannii grows. Treat?\n{BODY}"),
-        &["A. baumannii grows. Treat?"],
-    );
+    assert_stems(&format!("A. baumannii grows. Treat?\n{BODY}"), &["A. baumannii grows. Treat?"]);
 }
 
 #[test]
 fn preserves_dose_at_start_of_stem() {
-    assert_stems(
-        &format!("2.5 mg?\n{BODY}\n5 - 10 mg?\n{BODY}"),
-        &["2.5 mg?", "5 - 10 mg?"],
-    );
+    assert_stems(&format!("2.5 mg?\n{BODY}\n5 - 10 mg?\n{BODY}"), &["2.5 mg?", "5 - 10 mg?"]);
 }
 
 #[test]
 fn preserves_stem_that_starts_with_field_keyword() {
-    assert_stems(
-        &format!("Point-of-care INR?\n{BODY}"),
-        &["Point-of-care INR?"],
-    );
+    assert_stems(&format!("Point-of-care INR?\n{BODY}"), &["Point-of-care INR?"]);
 }
 
 #[test]
 fn preserves_numbered_statements_in_stem() {
-    assert_stems(
-        &format!("Consider\n1. Age\n2. Weight\n{BODY}"),
-        &["Consider\n1. Age\n2. Weight"],
-    );
+    assert_stems(&format!("Consider\n1. Age\n2. Weight\n{BODY}"), &["Consider\n1. Age\n2. Weight"]);
 }
 
 #[test]
 fn preserves_case_description_in_first_stem() {
-    assert_stems(
-        &format!("A man has AF.\n\nTreat?\n{BODY}"),
-        &["A man has AF.\n\nTreat?"],
-    );
+    assert_stems(&format!("A man has AF.\n\nTreat?\n{BODY}"), &["A man has AF.\n\nTreat?"]);
 }
 
 #[test]
 fn preserves_greater_than_sign() {
-    assert_stems(
-        &format!("> 75 years: treat?\n{BODY}"),
-        &["> 75 years: treat?"],
-    );
+    assert_stems(&format!("> 75 years: treat?\n{BODY}"), &["> 75 years: treat?"]);
 }
 
 #[test]
@@ -152,10 +124,7 @@ fn skips_explicit_title_above_unnumbered_question() {
 
 #[test]
 fn skips_horizontal_rule() {
-    assert_stems(
-        &format!("Safe?\n{BODY}\n-----\nTreat?\n{BODY}"),
-        &["Safe?", "Treat?"],
-    );
+    assert_stems(&format!("Safe?\n{BODY}\n-----\nTreat?\n{BODY}"), &["Safe?", "Treat?"]);
 }
 
 #[test]
@@ -213,10 +182,7 @@ fn preserves_lettered_list_in_explanation() {
 
 #[test]
 fn preserves_numbered_statements_at_start_of_stem() {
-    assert_stems(
-        &format!("1. Age\n2. Weight\nWhich?\n{BODY}"),
-        &["1. Age\n2. Weight\nWhich?"],
-    );
+    assert_stems(&format!("1. Age\n2. Weight\nWhich?\n{BODY}"), &["1. Age\n2. Weight\nWhich?"]);
 }
 
 #[test]

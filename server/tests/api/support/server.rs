@@ -7,6 +7,7 @@ use posolo_server::{
     http::{router::create_router, server::serve_connections},
     jobs::worker::execute_job,
     state::{AppState, Services},
+    subscriptions::Stores,
 };
 use sqlx::PgPool;
 use tempfile::TempDir;
@@ -43,7 +44,8 @@ pub async fn spawn_configured_server(
         time_zone: Tz::UTC,
         trusted_proxy_count: 0,
     };
-    let mut services = Services { mail_transport: mail.clone() };
+    let mut services =
+        Services { mail_transport: mail.clone(), stores: Stores::default(), push_sender: None };
     configure(&mut config, &mut services);
     let state = AppState::new(pool, config, services).unwrap();
 

@@ -1,0 +1,5 @@
+import type { Services } from '../../src/shared/services/environment';
+import { browserTokenStorage } from './browserTokenStorage';
+
+/** Browser stand-ins for the adapters in src/native. */
+export const browserServices: Services = { tokenStorage: browserTokenStorage, photoPicker: {} };

@@ -1,0 +1,5 @@
+use posolo_server::notifications::PushSender;
+
+pub struct FakePushSender;
+
+impl PushSender for FakePushSender {}

@@ -1,0 +1,12 @@
+use posolo_server::state::AppState;
+use sqlx::PgConnection;
+
+use super::SeedIds;
+
+pub async fn seed_revisions(
+    _transaction: &mut PgConnection,
+    _state: &AppState,
+    _ids: &SeedIds,
+) -> anyhow::Result<()> {
+    Ok(())
+}

@@ -1,0 +1,9 @@
+//! Threads, replies, blocks and their moderation.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+}

@@ -1,0 +1,9 @@
+//! Conversations between a learner and the trainers.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+}

@@ -1,0 +1,9 @@
+//! A learner's totals, history and learning record.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+}

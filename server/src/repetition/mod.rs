@@ -1,0 +1,9 @@
+//! Spaced repetition of missed questions.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+}

@@ -1,0 +1,3 @@
+export type DiscussionRoutes = {
+  Threads: { themeId: string; themeTitle: string };
+};

@@ -1,0 +1,3 @@
+export type EditorRoutes = {
+  EditorThemes: undefined;
+};

@@ -1,0 +1,3 @@
+export type MessageRoutes = {
+  Messages: undefined;
+};

@@ -1,0 +1,3 @@
+export type SheetRoutes = {
+  Sheet: { themeId: string };
+};
