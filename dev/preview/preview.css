@@ -47,6 +47,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .device-backdrop {
   display: flex;
   flex: 1;
