@@ -16,7 +16,7 @@ CREATE INDEX ON conversations (question_id);
 
 CREATE TABLE trainer_messages (
     -- Chosen by the sender, so that a retried request stores one message.
-    id uuid CONSTRAINT trainer_messages_pkey PRIMARY KEY,
+    id uuid PRIMARY KEY,
     conversation_id uuid NOT NULL REFERENCES conversations ON DELETE CASCADE,
     from_staff boolean NOT NULL,
     trainer_id uuid REFERENCES users ON DELETE SET NULL CHECK (from_staff OR trainer_id IS NULL),

@@ -1,24 +1,21 @@
 //! Announcement of a new theme, by push or by mail.
 
-use utoipa_axum::router::OpenApiRouter;
+mod announcement;
+mod devices;
+mod push;
+mod settings;
+
+pub use announcement::{NotifyLearners, announce_visible_themes};
+pub use push::{Device, DevicePlatform, PushNotification, PushOutcome, PushSender};
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-}
-
-pub trait PushSender: Send + Sync {}
-
-#[derive(Clone, serde::Serialize, serde::Deserialize)]
-pub enum NotifyLearners {}
-
-impl NotifyLearners {
-    pub async fn run(&self, _state: &AppState) -> anyhow::Result<()> {
-        match *self {}
-    }
-}
-
-pub async fn announce_visible_themes(_state: &AppState) -> anyhow::Result<()> {
-    Ok(())
+        .routes(routes!(devices::register_device, devices::unregister_device))
+        .routes(routes!(
+            settings::get_notification_settings,
+            settings::update_notification_settings
+        ))
 }

@@ -31,6 +31,17 @@ export interface AnswerRequest {
   questionId: string;
 }
 
+export type AttachedQuestionFeedback = Feedback | null;
+
+export interface AttachedQuestion {
+  /** Whether the learner has answered the question. */
+  answered: boolean;
+  feedback: AttachedQuestionFeedback;
+  /** Whether the quiz has a newer version. */
+  outdated: boolean;
+  prompt: QuestionPrompt;
+}
+
 export type AttemptResultProperty = AttemptResult | null;
 
 export interface Attempt {
@@ -69,11 +80,85 @@ export interface AttemptResult {
   validated: boolean;
 }
 
+export type ConversationLearnerName = string | null;
+
+export type ConversationLearnerProfession = Profession | null;
+
+/**
+ * Null when the conversation is about the quiz as a whole.
+ */
+export type ConversationQuestionId = string | null;
+
+/**
+ * Also null for the learner while the theme is withdrawn.
+ */
+export type ConversationQuestionStem = string | null;
+
+export interface Conversation {
+  awaitingReply: boolean;
+  id: string;
+  lastMessageAt: string;
+  lastMessageExcerpt: string;
+  lastMessageFromStaff: boolean;
+  learnerId: string;
+  learnerName: ConversationLearnerName;
+  learnerProfession: ConversationLearnerProfession;
+  /** Null when the conversation is about the quiz as a whole. */
+  questionId: ConversationQuestionId;
+  /** Also null for the learner while the theme is withdrawn. */
+  questionStem: ConversationQuestionStem;
+  quizId: string;
+  quizKind: QuizKind;
+  themeCategory: ThemeCategory;
+  themeId: string;
+  themeTitle: string;
+  themeWithdrawn: boolean;
+  /** Number of the other side's messages that the caller's side has not read. */
+  unreadCount: number;
+}
+
+export interface ConversationCount {
+  /** At most 100. */
+  count: number;
+}
+
+export type ConversationDetailQuestion = AttachedQuestion | null;
+
+export interface ConversationDetail {
+  conversation: Conversation;
+  question: ConversationDetailQuestion;
+}
+
+/**
+ * Null on the last page.
+ */
+export type ConversationPageNextCursor = string | null;
+
+export interface ConversationPage {
+  items: Conversation[];
+  /** Null on the last page. */
+  nextCursor: ConversationPageNextCursor;
+}
+
 /**
  * @minLength 1
  * @maxLength 128
  */
 export type CurrentPassword = string;
+
+export type DevicePlatform = (typeof DevicePlatform)[keyof typeof DevicePlatform];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const DevicePlatform = {
+  ios: 'ios',
+  android: 'android',
+} as const;
+
+/**
+ * @minLength 1
+ * @maxLength 512
+ */
+export type DeviceToken = string;
 
 /**
  * @minLength 1
@@ -151,10 +236,21 @@ export interface LoginRequest {
 }
 
 /**
+ * @minLength 1
+ * @maxLength 2000
+ */
+export type MessageBody = string;
+
+/**
  * @minLength 10
  * @maxLength 128
  */
 export type NewPassword = string;
+
+export interface NotificationSettings {
+  /** Whether the account is notified of each new theme. False until the user turns it on. */
+  newThemes: boolean;
+}
 
 export interface OptionPrompt {
   id: string;
@@ -247,8 +343,18 @@ export interface QuizStatistics {
   rank: QuizStatisticsRank;
 }
 
+export interface ReadPosition {
+  /** The newest message that the caller has seen. Later ones are unaffected. */
+  lastMessageId: string;
+}
+
 export interface RefreshTokenRequest {
   refreshToken: string;
+}
+
+export interface RegisterDeviceRequest {
+  platform: DevicePlatform;
+  token: DeviceToken;
 }
 
 export interface RegisterRequest {
@@ -264,6 +370,20 @@ export const Role = {
   trainer: 'trainer',
   verifier: 'verifier',
 } as const;
+
+/**
+ * Omit it for a message about the quiz as a whole.
+ */
+export type SendMessageRequestQuestionId = string | null;
+
+export interface SendMessageRequest {
+  body: MessageBody;
+  /** Chosen by the client, which repeats it when it retries. */
+  id: string;
+  /** Omit it for a message about the quiz as a whole. */
+  questionId?: SendMessageRequestQuestionId;
+  quizId: string;
+}
 
 export interface SessionTokens {
   accessToken: string;
@@ -303,6 +423,45 @@ export interface ThemePage {
   nextCursor: ThemePageNextCursor;
 }
 
+/**
+ * When the other side read it.
+ */
+export type TrainerMessageReadAt = string | null;
+
+/**
+ * Null for a learner's message, and once the trainer's account is deleted.
+ */
+export type TrainerMessageTrainerName = string | null;
+
+export interface TrainerMessage {
+  body: string;
+  conversationId: string;
+  createdAt: string;
+  fromStaff: boolean;
+  id: string;
+  /** When the other side read it. */
+  readAt: TrainerMessageReadAt;
+  /** Null for a learner's message, and once the trainer's account is deleted. */
+  trainerName: TrainerMessageTrainerName;
+}
+
+/**
+ * Null on the last page.
+ */
+export type TrainerMessagePageNextCursor = string | null;
+
+export interface TrainerMessagePage {
+  items: TrainerMessage[];
+  /** Null on the last page. */
+  nextCursor: TrainerMessagePageNextCursor;
+}
+
+export interface TrainerReplyRequest {
+  body: MessageBody;
+  /** Chosen by the client, which repeats it when it retries. */
+  id: string;
+}
+
 export type VerificationStatus = (typeof VerificationStatus)[keyof typeof VerificationStatus];
 
 // eslint-disable-next-line @typescript-eslint/no-redeclare
@@ -312,6 +471,34 @@ export const VerificationStatus = {
   approved: 'approved',
   rejected: 'rejected',
 } as const;
+
+export type ListConversationsParams = {
+  /**
+   * `nextCursor` of the previous page. Omit it for the first page.
+   */
+  cursor?: string;
+};
+
+export type ListMessagesParams = {
+  /**
+   * `nextCursor` of the previous page. Omit it for the first page.
+   */
+  cursor?: string;
+};
+
+export type ListInboxConversationsParams = {
+  /**
+   * `nextCursor` of the previous page. Omit it for the first page.
+   */
+  cursor?: string;
+};
+
+export type ListInboxMessagesParams = {
+  /**
+   * `nextCursor` of the previous page. Omit it for the first page.
+   */
+  cursor?: string;
+};
 
 export type ListThemesParams = {
   /**

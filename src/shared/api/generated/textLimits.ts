@@ -1,5 +1,7 @@
 export const TEXT_LIMITS = {
   CurrentPassword: { minLength: 1, maxLength: 128 },
+  DeviceToken: { minLength: 1, maxLength: 512 },
   EmailAddress: { minLength: 1, maxLength: 254 },
+  MessageBody: { minLength: 1, maxLength: 2000 },
   NewPassword: { minLength: 10, maxLength: 128 },
 };
