@@ -7,6 +7,7 @@ import {
   useQueueStatus,
 } from '../../features/attempts/useAttemptProgress';
 import type { Attempt } from '../../shared/api/generated/api.schemas';
+import { ContactTrainerButton } from '../messages/ContactTrainerButton';
 import { PlayerHeader } from './PlayerHeader';
 import { QuestionPlayer } from './QuestionPlayer';
 
@@ -25,6 +26,7 @@ export const AttemptPlayer = ({ attempt, onComplete }: AttemptPlayerProps): Reac
   if (!progress) {
     return null;
   }
+  const { quizId, quizKind, themeTitle } = attempt;
   const { question, answer, queuedOptionIds } = progress;
 
   const showNextStep = (): void => {
@@ -45,6 +47,14 @@ export const AttemptPlayer = ({ attempt, onComplete }: AttemptPlayerProps): Reac
         )}
         questionIndex={questionIndex}
         runningScore={attempt.answers.at(-1)?.runningScore ?? 0}
+        action={
+          <ContactTrainerButton
+            quizId={quizId}
+            quizKind={quizKind}
+            themeTitle={themeTitle}
+            question={question}
+          />
+        }
       />
       <QuestionPlayer
         key={question.id}

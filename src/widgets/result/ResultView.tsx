@@ -19,6 +19,7 @@ import { Notice } from '../../shared/ui/Notice';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { ScrollContent } from '../../shared/ui/ScrollContent';
 import { useStatusBarBackdrop } from '../../shared/ui/useStatusBarBackdrop';
+import { ContactTrainerButton } from '../messages/ContactTrainerButton';
 import { PeerComparison } from './PeerComparison';
 import { ResultHero } from './ResultHero';
 
@@ -53,7 +54,18 @@ export const ResultView = ({
   return (
     <>
       <ScrollContent {...scrollProps} bounces={false}>
-        <ResultHero quizKind={quizKind} result={result} />
+        <ResultHero
+          quizKind={quizKind}
+          result={result}
+          action={
+            <ContactTrainerButton
+              color="onBrand"
+              quizId={quizId}
+              quizKind={quizKind}
+              themeTitle={themeTitle}
+            />
+          }
+        />
         <Card>
           <PeerComparison quizId={quizId} />
         </Card>
