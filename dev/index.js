@@ -7,8 +7,9 @@ import { DEV_API_URL } from '@env';
 import { registerApp } from '../src/app/registerApp';
 import { deviceServices } from '../src/native/deviceServices';
 import { createDevConfig } from './config';
+import { FakePush } from './fakes/FakePush';
 
 registerApp({
   config: createDevConfig(DEV_API_URL ?? 'http://localhost:3000'),
-  services: deviceServices,
+  services: { ...deviceServices, push: new FakePush() },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BackgroundTasks } from '../BackgroundTasks';
 import { HomeTabs } from './HomeTabs';
+import { messageScreens } from './messageScreens';
 import { quizScreens } from './quizScreens';
 import { Stack, STACK_OPTIONS } from './stack';
 
@@ -11,6 +12,7 @@ export const ApprovedNavigator = (): ReactElement => (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Home" component={HomeTabs} />
       {quizScreens}
+      {messageScreens}
     </Stack.Navigator>
   </>
 );
