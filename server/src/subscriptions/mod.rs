@@ -1,34 +1,31 @@
 //! Store verification and the subscription state machine.
 
-use utoipa_axum::router::OpenApiRouter;
+mod acknowledge;
+mod apple;
+mod current;
+mod google;
+pub mod model;
+mod notifications;
+mod recheck;
+pub mod record;
+mod state_machine;
+mod stores;
+pub mod verifier;
+mod verify;
 
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+pub use self::{
+    acknowledge::AcknowledgePurchase,
+    recheck::recheck_subscriptions,
+    stores::{StoreConfig, Stores},
+};
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-}
-
-#[derive(clap::Args)]
-pub struct StoreConfig {}
-
-#[derive(Default)]
-pub struct Stores {}
-
-impl Stores {
-    pub fn from_config(_config: &StoreConfig) -> anyhow::Result<Self> {
-        Ok(Self {})
-    }
-}
-
-#[derive(Clone, serde::Serialize, serde::Deserialize)]
-pub enum AcknowledgePurchase {}
-
-impl AcknowledgePurchase {
-    pub async fn run(&self, _state: &AppState) -> anyhow::Result<()> {
-        match *self {}
-    }
-}
-
-pub async fn recheck_subscriptions(_state: &AppState) -> anyhow::Result<()> {
-    Ok(())
+        .routes(routes!(current::get_current_subscription))
+        .routes(routes!(verify::verify_receipt))
+        .routes(routes!(notifications::receive_apple_notification))
+        .routes(routes!(notifications::receive_google_notification))
 }

@@ -31,6 +31,10 @@ export interface AnswerRequest {
   questionId: string;
 }
 
+export interface AppleNotification {
+  signedPayload: string;
+}
+
 export type AttachedQuestionFeedback = Feedback | null;
 
 export interface AttachedQuestion {
@@ -146,6 +150,12 @@ export interface ConversationPage {
  */
 export type CurrentPassword = string;
 
+export type CurrentSubscriptionSubscription = Subscription | null;
+
+export interface CurrentSubscription {
+  subscription: CurrentSubscriptionSubscription;
+}
+
 export type DevicePlatform = (typeof DevicePlatform)[keyof typeof DevicePlatform];
 
 // eslint-disable-next-line @typescript-eslint/no-redeclare
@@ -230,6 +240,10 @@ export interface FieldError {
   message: string;
 }
 
+export interface GoogleNotification {
+  message: PubSubMessage;
+}
+
 export interface LoginRequest {
   email: EmailAddress;
   password: CurrentPassword;
@@ -286,6 +300,11 @@ export const Profession = {
   student: 'student',
   other: 'other',
 } as const;
+
+export interface PubSubMessage {
+  /** Base64-encoded JSON. */
+  data: string;
+}
 
 /**
  * What a learner sees before answering.
@@ -348,6 +367,25 @@ export interface ReadPosition {
   lastMessageId: string;
 }
 
+export type ReceiptOutcome = (typeof ReceiptOutcome)[keyof typeof ReceiptOutcome];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ReceiptOutcome = {
+  entitled: 'entitled',
+  pending: 'pending',
+  notEntitled: 'notEntitled',
+} as const;
+
+/**
+ * @minLength 1
+ * @maxLength 20000
+ */
+export type ReceiptText = string;
+
+export interface ReceiptVerification {
+  outcome: ReceiptOutcome;
+}
+
 export interface RefreshTokenRequest {
   refreshToken: string;
 }
@@ -394,6 +432,49 @@ export interface SessionTokens {
 export interface StartAttemptRequest {
   quizId: string;
 }
+
+export type Store = (typeof Store)[keyof typeof Store];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const Store = {
+  apple: 'apple',
+  google: 'google',
+} as const;
+
+export interface StoreReceipt {
+  receipt: ReceiptText;
+  store: Store;
+}
+
+export type SubscriptionProductId = string | null;
+
+export interface Subscription {
+  autoRenews: boolean;
+  /** End of the paid period or, in state `grace`, of the grace period. */
+  expiresAt: string;
+  plan: SubscriptionPlan;
+  productId: SubscriptionProductId;
+  state: SubscriptionState;
+  store: Store;
+}
+
+export type SubscriptionPlan = (typeof SubscriptionPlan)[keyof typeof SubscriptionPlan];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const SubscriptionPlan = {
+  monthly: 'monthly',
+  yearly: 'yearly',
+} as const;
+
+export type SubscriptionState = (typeof SubscriptionState)[keyof typeof SubscriptionState];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const SubscriptionState = {
+  active: 'active',
+  grace: 'grace',
+  expired: 'expired',
+  revoked: 'revoked',
+} as const;
 
 export interface Theme {
   category: ThemeCategory;

@@ -4,4 +4,5 @@ export const TEXT_LIMITS = {
   EmailAddress: { minLength: 1, maxLength: 254 },
   MessageBody: { minLength: 1, maxLength: 2000 },
   NewPassword: { minLength: 10, maxLength: 128 },
+  ReceiptText: { minLength: 1, maxLength: 20000 },
 };
