@@ -21,7 +21,7 @@ export function useSubscriberNavigation(): SubscriberNavigation {
     isLocked,
     openRoute: (name, params, mode = 'push') => {
       if (isLocked) {
-        navigation.navigate('Paywall', { destination: { name, params } });
+        navigation.navigate('Paywall', { destination: { name, params, mode } });
       } else if (navigation.isFocused()) {
         // The second tap of a double tap arrives after the screen has lost focus.
         navigation.dispatch(StackActions[mode](name, params));

@@ -5,10 +5,11 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-import { isTransientError } from '../../shared/api/ApiError';
+import { hasErrorCode, isTransientError } from '../../shared/api/ApiError';
 import { startAttempt } from '../../shared/api/generated/attempts';
+import { useAccount } from '../account/accountQuery';
 import { THEMES_QUERY_KEY } from '../themes/themeQueries';
 import { cacheAttempt, findCachedOpenAttempt } from './attemptQueries';
 
@@ -16,7 +17,8 @@ import { cacheAttempt, findCachedOpenAttempt } from './attemptQueries';
 export function useAttemptStart(quizId: string): UseMutationResult<string, Error, void> {
   const queryClient = useQueryClient();
   const mutation = useMutation({ mutationFn: () => startOrResumeAttempt(queryClient, quizId) });
-  const { mutate } = mutation;
+  const { mutate, error } = mutation;
+  const hasFullAccess = useAccount().access === 'full';
 
   useEffect(() => {
     mutate();
@@ -25,6 +27,17 @@ export function useAttemptStart(quizId: string): UseMutationResult<string, Error
       queryClient.invalidateQueries({ queryKey: THEMES_QUERY_KEY });
     };
   }, [mutate, queryClient]);
+
+  const retryRefusedStart = useEffectEvent(() => {
+    if (hasErrorCode(error, 'subscription_required')) {
+      mutate();
+    }
+  });
+  useEffect(() => {
+    if (hasFullAccess) {
+      retryRefusedStart();
+    }
+  }, [hasFullAccess]);
 
   return mutation;
 }

@@ -1,4 +1,7 @@
+/** The navigation that the Paywall interrupted, and resumes after a purchase. */
+export type PaywallDestination = { name: string; params?: object; mode?: 'push' | 'replace' };
+
 export type SubscriptionRoutes = {
-  /** `destination` is the route that replaces the Paywall after a purchase. */
-  Paywall: { destination: { name: string; params?: object } } | undefined;
+  Paywall: { destination: PaywallDestination } | undefined;
+  Subscription: undefined;
 };
