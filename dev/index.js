@@ -7,9 +7,14 @@ import { DEV_API_URL } from '@env';
 import { registerApp } from '../src/app/registerApp';
 import { deviceServices } from '../src/native/deviceServices';
 import { createDevConfig } from './config';
+import { addBillingMenuItems } from './fakes/billingDevMenu';
+import { FakeBilling } from './fakes/FakeBilling';
 import { FakePush } from './fakes/FakePush';
+
+const billing = new FakeBilling();
+addBillingMenuItems(billing);
 
 registerApp({
   config: createDevConfig(DEV_API_URL ?? 'http://localhost:3000'),
-  services: { ...deviceServices, push: new FakePush() },
+  services: { ...deviceServices, billing, push: new FakePush() },
 });

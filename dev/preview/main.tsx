@@ -5,16 +5,18 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
 import type { Services } from '../../src/shared/services/environment';
 import { createDevConfig } from '../config';
+import { FakeBilling } from '../fakes/FakeBilling';
 import { FakePush } from '../fakes/FakePush';
 import { browserServices } from './browserServices';
 import { PhoneFrame } from './PhoneFrame';
 
 const config = createDevConfig(`${location.origin}/api`);
+const fakeBilling = new FakeBilling();
 const fakePush = new FakePush();
-const services: Services = { ...browserServices, push: fakePush };
+const services: Services = { ...browserServices, billing: fakeBilling, push: fakePush };
 
 // Lets the browser's console and the end-to-end tests control the fakes.
-Object.assign(window, { fakePush });
+Object.assign(window, { fakeBilling, fakePush });
 
 createRoot(document.getElementById('root')!).render(
   <PhoneFrame>

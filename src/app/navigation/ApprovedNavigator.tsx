@@ -5,6 +5,7 @@ import { HomeTabs } from './HomeTabs';
 import { messageScreens } from './messageScreens';
 import { quizScreens } from './quizScreens';
 import { Stack, STACK_OPTIONS } from './stack';
+import { subscriptionScreens } from './subscriptionScreens';
 
 export const ApprovedNavigator = (): ReactElement => (
   <>
@@ -13,6 +14,7 @@ export const ApprovedNavigator = (): ReactElement => (
       <Stack.Screen name="Home" component={HomeTabs} />
       {quizScreens}
       {messageScreens}
+      {subscriptionScreens}
     </Stack.Navigator>
   </>
 );

@@ -10,6 +10,8 @@ import { TabTitle } from '../../shared/ui/TabTitle';
 import { InboxRow } from '../../widgets/messages/InboxRow';
 import { MessagesRow } from '../../widgets/messages/MessagesRow';
 import { NotificationsRow } from '../../widgets/notifications/NotificationsRow';
+import { GraceNotice } from '../../widgets/subscription/GraceNotice';
+import { SubscriptionRow } from '../../widgets/subscription/SubscriptionRow';
 
 export const AccountScreen = (): ReactElement => {
   const { t } = useTranslation();
@@ -19,6 +21,8 @@ export const AccountScreen = (): ReactElement => {
     <Screen>
       <TabTitle title={t('common.tabs.Account')} />
       <ScrollContent>
+        {role === 'learner' && <GraceNotice />}
+        <RowGroup>{role === 'learner' && <SubscriptionRow />}</RowGroup>
         {role !== 'learner' && <SectionLabel>{t('common.staffArea')}</SectionLabel>}
         {role === 'trainer' && (
           <RowGroup>

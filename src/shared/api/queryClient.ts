@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import type { UserStorage } from '../storage/UserStorage';
+import { hasErrorCode } from './ApiError';
 import { getVisibleData } from './queries';
 
 const STORAGE_KEY = 'queries';
@@ -18,7 +19,8 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         networkMode: 'always',
-        refetchOnReconnect: true,
+        refetchOnReconnect: canRefetch,
+        refetchOnWindowFocus: canRefetch,
         retry: false,
         staleTime: STALE_TIME_MS,
         gcTime: DAY_MS,
@@ -26,6 +28,11 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+/** Repeating a request that needs a subscription would reopen a Paywall that the user closed. */
+function canRefetch(query: Query): boolean {
+  return !hasErrorCode(query.state.error, 'subscription_required');
 }
 
 /** Restores the queries that set `meta.persistDays`, then saves them until unsubscribed. */
