@@ -13,7 +13,13 @@ import { PhoneFrame } from './PhoneFrame';
 const config = createDevConfig(`${location.origin}/api`);
 const fakeBilling = new FakeBilling();
 const fakePush = new FakePush();
-const services: Services = { ...browserServices, billing: fakeBilling, push: fakePush };
+// `?billing=none` shows the Paywall as a release build does.
+const hasBilling = new URLSearchParams(location.search).get('billing') !== 'none';
+const services: Services = {
+  ...browserServices,
+  billing: hasBilling ? fakeBilling : undefined,
+  push: fakePush,
+};
 
 // Lets the browser's console and the end-to-end tests control the fakes.
 Object.assign(window, { fakeBilling, fakePush });
