@@ -1,0 +1,31 @@
+export const buildConversation = (overrides = {}) => ({
+  id: 'conversation',
+  learnerId: '00000000-0000-4000-8000-000000000002',
+  learnerName: 'Hugo T.',
+  learnerProfession: 'physician',
+  themeId: 'theme',
+  themeTitle: 'Statins',
+  themeCategory: 'drugClass',
+  themeWithdrawn: false,
+  quizId: 'quiz',
+  quizKind: 'synthesis',
+  questionId: 'q1',
+  questionStem: 'Stem of q1',
+  awaitingReply: true,
+  unreadCount: 0,
+  lastMessageAt: '2027-01-05T10:00:00Z',
+  lastMessageFromStaff: false,
+  lastMessageExcerpt: 'Why?',
+  ...overrides,
+});
+
+export const buildMessage = (overrides = {}) => ({
+  id: 'message',
+  conversationId: 'conversation',
+  fromStaff: false,
+  trainerName: null,
+  body: 'Why?',
+  createdAt: '2027-01-05T10:00:00Z',
+  readAt: '2027-01-05T11:00:00Z',
+  ...overrides,
+});
