@@ -84,6 +84,14 @@ export interface AttemptResult {
   validated: boolean;
 }
 
+export type BibEntryUrl = string | null;
+
+export interface BibEntry {
+  citation: string;
+  sourceLabel: string;
+  url: BibEntryUrl;
+}
+
 export type ConversationLearnerName = string | null;
 
 export type ConversationLearnerProfession = Profession | null;
@@ -225,6 +233,11 @@ export const ErrorCode = {
   store_unavailable: 'store_unavailable',
 } as const;
 
+export interface ExcerptSegment {
+  isMatch: boolean;
+  text: string;
+}
+
 /**
  * What a learner sees after answering.
  */
@@ -242,6 +255,32 @@ export interface FieldError {
 
 export interface GoogleNotification {
   message: PubSubMessage;
+}
+
+/**
+ * A finished attempt.
+ */
+export interface HistoryEntry {
+  attemptId: string;
+  finishedAt: string;
+  quizKind: QuizKind;
+  score: number;
+  themeCategory: ThemeCategory;
+  themeId: string;
+  themeTitle: string;
+  /** Whether this attempt's own score validates the quiz. */
+  validated: boolean;
+}
+
+/**
+ * Null on the last page.
+ */
+export type HistoryPageNextCursor = string | null;
+
+export interface HistoryPage {
+  items: HistoryEntry[];
+  /** Null on the last page. */
+  nextCursor: HistoryPageNextCursor;
 }
 
 export interface LoginRequest {
@@ -300,6 +339,48 @@ export const Profession = {
   student: 'student',
   other: 'other',
 } as const;
+
+/**
+ * `cumulativeScore / quizCount`. Null until a quiz is finished.
+ */
+export type ProgressAverageScore = number | null;
+
+/**
+ * Mean over retaken quizzes of `(best − first) / max(first, 1)`, as a percentage. Null until
+a quiz is retaken.
+ */
+export type ProgressImprovementRate = number | null;
+
+/**
+ * Means are exact until they are rounded half up.
+ */
+export interface Progress {
+  /** Finished attempts. */
+  attemptCount: number;
+  /** `cumulativeScore / quizCount`. Null until a quiz is finished. */
+  averageScore: ProgressAverageScore;
+  /** Sum of the best score of each quiz. */
+  cumulativeScore: number;
+  /** Mean over retaken quizzes of `(best − first) / max(first, 1)`, as a percentage. Null until
+a quiz is retaken. */
+  improvementRate: ProgressImprovementRate;
+  /**
+   * Quizzes finished at least once.
+   * @minimum 0
+   */
+  quizCount: number;
+  /**
+   * Quizzes finished more than once.
+   * @minimum 0
+   */
+  retakenCount: number;
+  /**
+   * Quizzes whose best score is above `validationThreshold`.
+   * @minimum 0
+   */
+  validatedCount: number;
+  validationThreshold: number;
+}
 
 export interface PubSubMessage {
   /** Base64-encoded JSON. */
@@ -427,6 +508,60 @@ export interface SessionTokens {
   accessToken: string;
   refreshToken: string;
   userId: string;
+}
+
+export type SheetAllOf = {
+  bibliography: BibEntry[];
+  /** Sanitised HTML. */
+  bodyHtml: string;
+};
+
+export type Sheet = SheetSummary & SheetAllOf;
+
+export type SheetMatchAllOf = {
+  /** The body's best matching sentence. Empty if only the title matches. */
+  excerpt: ExcerptSegment[];
+};
+
+export type SheetMatch = SheetSummary & SheetMatchAllOf;
+
+/**
+ * Null on the last page.
+ */
+export type SheetMatchPageNextCursor = string | null;
+
+export interface SheetMatchPage {
+  items: SheetMatch[];
+  /** Null on the last page. */
+  nextCursor: SheetMatchPageNextCursor;
+}
+
+/**
+ * Null on the last page.
+ */
+export type SheetPageNextCursor = string | null;
+
+export interface SheetPage {
+  items: SheetSummary[];
+  /** Null on the last page. */
+  nextCursor: SheetPageNextCursor;
+}
+
+/**
+ * @minLength 1
+ * @maxLength 100
+ */
+export type SheetSearchText = string;
+
+export interface SheetSummary {
+  bookmarked: boolean;
+  category: ThemeCategory;
+  revisedAt: string;
+  themeId: string;
+  title: string;
+  /** Increases whenever the body or the bibliography is published again. */
+  version: number;
+  weekStart: string;
 }
 
 export interface StartAttemptRequest {
@@ -561,6 +696,39 @@ export type ListConversationsParams = {
 };
 
 export type ListMessagesParams = {
+  /**
+   * `nextCursor` of the previous page. Omit it for the first page.
+   */
+  cursor?: string;
+};
+
+export type ListHistoryParams = {
+  /**
+   * `nextCursor` of the previous page. Omit it for the first page.
+   */
+  cursor?: string;
+};
+
+export type ListSheetsParams = {
+  /**
+   * Leaves out the sheets that the user has not bookmarked.
+   */
+  bookmarkedOnly?: boolean;
+  /**
+   * `nextCursor` of the previous page. Omit it for the first page.
+   */
+  cursor?: string;
+};
+
+export type SearchSheetsParams = {
+  /**
+   * Each word must start a word of the title or body. Case, accents and punctuation are ignored.
+   */
+  text: SheetSearchText;
+  /**
+   * Leaves out the sheets that the user has not bookmarked.
+   */
+  bookmarkedOnly?: boolean;
   /**
    * `nextCursor` of the previous page. Omit it for the first page.
    */

@@ -5,4 +5,5 @@ export const TEXT_LIMITS = {
   MessageBody: { minLength: 1, maxLength: 2000 },
   NewPassword: { minLength: 10, maxLength: 128 },
   ReceiptText: { minLength: 1, maxLength: 20000 },
+  SheetSearchText: { minLength: 1, maxLength: 100 },
 };
