@@ -1,0 +1,48 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { HistoryEntry, Progress } from '../../shared/api/generated/api.schemas';
+import {
+  getProgress,
+  getScoreTimeline,
+  listHistory,
+  sendLearningRecord,
+} from '../../shared/api/generated/progress';
+import { createPagedQueryOptions, MAX_PERSIST_DAYS } from '../../shared/api/queries';
+
+const PERSISTED_META = { persistDays: MAX_PERSIST_DAYS, dependsOnAttempts: true };
+
+export function useProgressQuery(): UseQueryResult<Progress> {
+  return useQuery({
+    queryKey: ['progress', 'totals'],
+    queryFn: () => getProgress(),
+    meta: PERSISTED_META,
+  });
+}
+
+export function useHistoryQuery(): UseInfiniteQueryResult<HistoryEntry[]> {
+  return useInfiniteQuery({
+    ...createPagedQueryOptions(['progress', 'history'], (cursor) => listHistory({ cursor })),
+    meta: PERSISTED_META,
+  });
+}
+
+/** Up to 1,000 attempts, so it is loaded on demand and not persisted. */
+export function useScoreTimelineQuery(isEnabled: boolean): UseQueryResult<HistoryEntry[]> {
+  return useQuery({
+    queryKey: ['progress', 'timeline'],
+    queryFn: () => getScoreTimeline(),
+    enabled: isEnabled,
+    meta: { dependsOnAttempts: true },
+  });
+}
+
+export function useLearningRecordMutation(): UseMutationResult<unknown, Error, void> {
+  return useMutation({ mutationFn: () => sendLearningRecord() });
+}
