@@ -2,6 +2,7 @@ import { useAccessDenialHandler } from '../features/account/useAccessDenialHandl
 import { useAnswerQueueSync } from '../features/attempts/useAnswerQueueSync';
 import { useLiveMessages } from '../features/messages/useLiveMessages';
 import { useDeviceRegistration } from '../features/notifications/useDeviceRegistration';
+import { useSheetSync } from '../features/sheets/useSheetSync';
 import { useReceiptSync } from '../features/subscription/useReceiptSync';
 
 /** Work that runs for as long as an approved account is signed in, whatever the screen. */
@@ -11,5 +12,6 @@ export const BackgroundTasks = (): null => {
   useLiveMessages();
   useDeviceRegistration();
   useReceiptSync();
+  useSheetSync();
   return null;
 };

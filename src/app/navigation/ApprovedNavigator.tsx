@@ -4,6 +4,7 @@ import { BackgroundTasks } from '../BackgroundTasks';
 import { HomeTabs } from './HomeTabs';
 import { messageScreens } from './messageScreens';
 import { quizScreens } from './quizScreens';
+import { sheetScreens } from './sheetScreens';
 import { Stack, STACK_OPTIONS } from './stack';
 import { subscriptionScreens } from './subscriptionScreens';
 
@@ -15,6 +16,7 @@ export const ApprovedNavigator = (): ReactElement => (
       {quizScreens}
       {messageScreens}
       {subscriptionScreens}
+      {sheetScreens}
     </Stack.Navigator>
   </>
 );

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useNotificationTaps } from '../../features/notifications/useNotificationTaps';
 import { AccountScreen } from '../../screens/account/AccountScreen';
+import { ProgressScreen } from '../../screens/progress/ProgressScreen';
 import { QuizzesScreen } from '../../screens/quiz/QuizzesScreen';
+import { SheetsScreen } from '../../screens/sheets/SheetsScreen';
 import type { TabRoutes } from '../../shared/navigation/routes';
 import { TabBar } from './TabBar';
 
@@ -18,6 +20,8 @@ export const HomeTabs = (): ReactElement => {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Quizzes" component={QuizzesScreen} />
+      <Tabs.Screen name="Sheets" component={SheetsScreen} />
+      <Tabs.Screen name="Progress" component={ProgressScreen} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
   );
