@@ -1,1 +1,10 @@
-
+mod access;
+mod blocks;
+mod fixture;
+mod moderation;
+mod posting_limit;
+mod replies;
+mod reports;
+mod retries;
+mod suspensions;
+mod threads;
