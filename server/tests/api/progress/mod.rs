@@ -1,1 +1,4 @@
-
+mod access;
+mod history;
+mod learning_record;
+mod totals;
