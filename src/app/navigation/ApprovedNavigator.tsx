@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BackgroundTasks } from '../BackgroundTasks';
+import { discussionScreens, moderationScreens } from './discussionScreens';
 import { HomeTabs } from './HomeTabs';
 import { messageScreens } from './messageScreens';
 import { quizScreens } from './quizScreens';
@@ -17,6 +18,8 @@ export const ApprovedNavigator = (): ReactElement => (
       {messageScreens}
       {subscriptionScreens}
       {sheetScreens}
+      {discussionScreens}
+      {moderationScreens}
     </Stack.Navigator>
   </>
 );

@@ -7,6 +7,7 @@ import { ProgressScreen } from '../../screens/progress/ProgressScreen';
 import { QuizzesScreen } from '../../screens/quiz/QuizzesScreen';
 import { SheetsScreen } from '../../screens/sheets/SheetsScreen';
 import type { TabRoutes } from '../../shared/navigation/routes';
+import { DiscussionsTab } from './DiscussionsTab';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -22,6 +23,7 @@ export const HomeTabs = (): ReactElement => {
       <Tabs.Screen name="Quizzes" component={QuizzesScreen} />
       <Tabs.Screen name="Sheets" component={SheetsScreen} />
       <Tabs.Screen name="Progress" component={ProgressScreen} />
+      <Tabs.Screen name="Discussions" component={DiscussionsTab} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
   );

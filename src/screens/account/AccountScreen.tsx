@@ -7,8 +7,10 @@ import { Screen } from '../../shared/ui/Screen';
 import { ScrollContent } from '../../shared/ui/ScrollContent';
 import { SectionLabel } from '../../shared/ui/SectionLabel';
 import { TabTitle } from '../../shared/ui/TabTitle';
+import { BlockedMembersRow } from '../../widgets/discussions/BlockedMembersRow';
 import { InboxRow } from '../../widgets/messages/InboxRow';
 import { MessagesRow } from '../../widgets/messages/MessagesRow';
+import { ReportsRow } from '../../widgets/moderation/ReportsRow';
 import { NotificationsRow } from '../../widgets/notifications/NotificationsRow';
 import { GraceNotice } from '../../widgets/subscription/GraceNotice';
 import { SubscriptionRow } from '../../widgets/subscription/SubscriptionRow';
@@ -27,6 +29,7 @@ export const AccountScreen = (): ReactElement => {
         {role === 'trainer' && (
           <RowGroup>
             <InboxRow />
+            <ReportsRow />
           </RowGroup>
         )}
         {role !== 'learner' && <SectionLabel>{t('common.personalArea')}</SectionLabel>}
@@ -34,6 +37,7 @@ export const AccountScreen = (): ReactElement => {
           <MessagesRow />
           {role === 'learner' && <NotificationsRow />}
         </RowGroup>
+        <RowGroup>{role !== 'trainer' && <BlockedMembersRow />}</RowGroup>
       </ScrollContent>
     </Screen>
   );
