@@ -12,6 +12,7 @@ CREATE TABLE users (
     profession profession,
     role user_role NOT NULL DEFAULT 'learner',
     verification verification_status NOT NULL DEFAULT 'none',
+    terms_accepted_at timestamptz,
     created_at timestamptz NOT NULL DEFAULT now()
 );
 
@@ -25,3 +26,18 @@ CREATE TABLE sessions (
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+
+CREATE TYPE email_code_purpose AS ENUM ('passwordReset', 'emailChange');
+
+-- A new request replaces the user's earlier code of the same purpose.
+CREATE TABLE email_codes (
+    id uuid PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    purpose email_code_purpose NOT NULL,
+    recipient text NOT NULL,
+    -- The job that generates and mails the code sets code_hash and advances expires_at.
+    code_hash bytea,
+    expires_at timestamptz NOT NULL DEFAULT now(),
+    failed_attempt_count integer NOT NULL DEFAULT 0,
+    UNIQUE (user_id, purpose)
+);

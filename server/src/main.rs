@@ -3,6 +3,8 @@ use std::{net::SocketAddr, sync::Arc};
 use anyhow::Context;
 use clap::{Args, Parser};
 use posolo_server::{
+    accounts::{model::Role, roles::assign_role},
+    auth::credentials::EmailAddress,
     config::Config,
     database::{self, DatabaseConfig},
     http::router,
@@ -10,6 +12,7 @@ use posolo_server::{
     runtime,
     state::{AppState, Services},
     subscriptions::{StoreConfig, Stores},
+    verification::storage::prepare_proof_directory,
 };
 use tokio::net::TcpListener;
 use tracing_subscriber::EnvFilter;
@@ -19,6 +22,14 @@ use tracing_subscriber::EnvFilter;
 enum Command {
     /// Apply pending migrations, then serve the API and run background jobs.
     Serve(Box<ServeArguments>),
+    /// Give an existing account a role. `learner` removes a staff role.
+    AssignRole {
+        /// Email address with which the account was created in the app.
+        email: EmailAddress,
+        role: Role,
+        #[command(flatten)]
+        database: DatabaseConfig,
+    },
     /// Print the OpenAPI document.
     Openapi,
 }
@@ -45,6 +56,11 @@ struct ServeArguments {
 async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(arguments) => start_server(*arguments).await,
+        Command::AssignRole { email, role, database } => {
+            assign_role(&database.open_pool().await?, &email, role).await?;
+            println!("{} now has role {role:?}", email.as_str());
+            Ok(())
+        }
         Command::Openapi => {
             println!("{}", router::create_openapi().to_pretty_json()?);
             Ok(())
@@ -64,6 +80,7 @@ async fn start_server(arguments: ServeArguments) -> anyhow::Result<()> {
         stores: Stores::from_config(&arguments.stores)?,
         push_sender: None,
     };
+    prepare_proof_directory(&arguments.config.proof_directory).await?;
     let pool = arguments.database.open_pool().await?;
     database::run_migrations(&pool).await?;
     let state = AppState::new(pool, arguments.config, services)?;

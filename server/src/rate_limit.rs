@@ -2,6 +2,8 @@
 
 use std::{fmt::Display, time::Duration};
 
+use aws_lc_rs::digest::{SHA256, digest};
+use base64::{Engine, prelude::BASE64_STANDARD_NO_PAD};
 use sqlx::{PgPool, PgTransaction};
 
 use crate::error::{ApiError, ApiResult};
@@ -21,7 +23,7 @@ impl RateLimit {
         transaction: &mut PgTransaction<'_>,
         subject: impl Display,
     ) -> ApiResult<()> {
-        let key = format!("{}:{subject}", self.name);
+        let key = self.build_key(subject);
         sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtextextended($1, 0))", key)
             .execute(&mut **transaction)
             .await?;
@@ -51,6 +53,25 @@ impl RateLimit {
         .execute(&mut **transaction)
         .await?;
         Ok(())
+    }
+
+    /// Gives back one request that [`Self::consume_quota`] has counted and committed.
+    pub async fn restore_quota(&self, pool: &PgPool, subject: impl Display) -> sqlx::Result<()> {
+        sqlx::query!(
+            "DELETE FROM rate_limit_events
+             WHERE ctid = (SELECT ctid FROM rate_limit_events WHERE key = $1
+                           ORDER BY expires_at DESC LIMIT 1 FOR UPDATE SKIP LOCKED)",
+            self.build_key(subject),
+        )
+        .execute(pool)
+        .await?;
+        Ok(())
+    }
+
+    /// Holds a digest of `subject`, which can be an email address or an IP address.
+    fn build_key(&self, subject: impl Display) -> String {
+        let subject_digest = digest(&SHA256, subject.to_string().as_bytes());
+        format!("{}:{}", self.name, BASE64_STANDARD_NO_PAD.encode(subject_digest))
     }
 }
 

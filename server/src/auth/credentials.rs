@@ -7,14 +7,17 @@ use utoipa::{
     openapi::{KnownFormat, RefOr, Schema, SchemaFormat},
 };
 
-use crate::http::text::{create_text_schema, reject_nul};
+use crate::{
+    error::{ApiError, ErrorCode},
+    http::text::{create_text_schema, reject_nul},
+};
 
 const MAX_EMAIL_LENGTH: usize = 254;
 const MIN_PASSWORD_LENGTH: usize = 10;
 const MAX_PASSWORD_LENGTH: usize = 128;
 
 /// Trimmed and lower-cased, so that one mailbox has one spelling.
-#[derive(Deserialize, Validate)]
+#[derive(Clone, Deserialize, Validate)]
 #[serde(from = "String")]
 #[garde(transparent)]
 pub struct EmailAddress(
@@ -47,6 +50,10 @@ impl ToSchema for EmailAddress {}
 /// Uses the mail library's parser, so that every stored address can be a recipient.
 fn check_email_syntax(value: &str, _context: &()) -> garde::Result {
     value.parse::<lettre::Address>().map(drop).map_err(garde::Error::new)
+}
+
+pub fn create_email_taken_error() -> ApiError {
+    ApiError::new(ErrorCode::EmailTaken, "email belongs to an existing account")
 }
 
 /// A password being chosen. It is hashed exactly as typed.

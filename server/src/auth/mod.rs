@@ -1,7 +1,9 @@
 //! Credentials, sessions and the access gate.
 
 pub mod access;
+pub mod client_network;
 pub mod credentials;
+pub mod limits;
 pub mod passwords;
 mod routes;
 pub mod sessions;

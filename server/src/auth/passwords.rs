@@ -19,7 +19,7 @@ pub async fn hash_password(password: String) -> anyhow::Result<String> {
 }
 
 /// `stored_hash` is `None` for an unknown account. That case still costs one hash, so the response
-/// time does not reveal whether the account exists.
+/// time does not reveal whether the account exists. A value that is not a hash matches nothing.
 pub async fn verify_password(
     password: String,
     stored_hash: Option<String>,
@@ -29,8 +29,8 @@ pub async fn verify_password(
         return Ok(false);
     };
     run_hasher(move |hasher| {
-        let stored_hash = PasswordHash::new(&stored_hash)?;
-        Ok(hasher.verify_password(password.as_bytes(), &stored_hash).is_ok())
+        Ok(PasswordHash::new(&stored_hash)
+            .is_ok_and(|hash| hasher.verify_password(password.as_bytes(), &hash).is_ok()))
     })
     .await
 }

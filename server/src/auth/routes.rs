@@ -4,8 +4,10 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 
 use super::{
-    credentials::{CurrentPassword, EmailAddress, NewPassword},
-    passwords::{hash_password, verify_password},
+    client_network::ClientNetwork,
+    credentials::{CurrentPassword, EmailAddress, NewPassword, create_email_taken_error},
+    limits::{self, consume_quotas, verify_password_within_quotas},
+    passwords::hash_password,
     sessions::{SessionTokens, create_session, revoke_session, rotate_refresh_token},
     tokens::TokenKind,
 };
@@ -16,11 +18,19 @@ use crate::{
 };
 
 #[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct RegisterRequest {
     #[garde(dive)]
     email: EmailAddress,
     #[garde(dive)]
     password: NewPassword,
+    /// Must be true.
+    #[garde(custom(require_acceptance))]
+    has_accepted_terms: bool,
+}
+
+fn require_acceptance(is_accepted: &bool, _context: &()) -> garde::Result {
+    if *is_accepted { Ok(()) } else { Err(garde::Error::new("must be true")) }
 }
 
 /// Create an account and sign in to it.
@@ -31,20 +41,21 @@ pub struct RegisterRequest {
 )]
 pub async fn register_account(
     State(state): State<AppState>,
+    network: ClientNetwork,
     ValidJson(request): ValidJson<RegisterRequest>,
 ) -> ApiResult<(StatusCode, Json<SessionTokens>)> {
+    consume_quotas(&state.pool, &[(limits::REGISTRATIONS_PER_NETWORK, network.to_string())])
+        .await?;
     let password_hash = hash_password(request.password.0).await?;
     let user_id = sqlx::query_scalar!(
-        "INSERT INTO users (email, password_hash) VALUES ($1, $2) RETURNING id",
+        "INSERT INTO users (email, password_hash, terms_accepted_at) VALUES ($1, $2, now())
+         RETURNING id",
         request.email.as_str(),
         password_hash,
     )
     .fetch_one(&state.pool)
     .await
-    .map_violation(
-        "users_email_key",
-        ApiError::new(ErrorCode::EmailTaken, "email belongs to an existing account"),
-    )?;
+    .map_violation("users_email_key", create_email_taken_error())?;
     Ok((StatusCode::CREATED, Json(create_session(&state, user_id).await?)))
 }
 
@@ -64,18 +75,24 @@ pub struct LoginRequest {
 )]
 pub async fn log_in(
     State(state): State<AppState>,
+    network: ClientNetwork,
     ValidJson(request): ValidJson<LoginRequest>,
 ) -> ApiResult<Json<SessionTokens>> {
-    let (user_id, stored_hash) = sqlx::query!(
-        "SELECT id, password_hash FROM users WHERE email = $1",
-        request.email.as_str(),
-    )
-    .fetch_optional(&state.pool)
-    .await?
-    .map(|user| (user.id, user.password_hash))
-    .unzip();
+    let email = request.email.as_str();
+    let (user_id, stored_hash) =
+        sqlx::query!("SELECT id, password_hash FROM users WHERE email = $1", email)
+            .fetch_optional(&state.pool)
+            .await?
+            .map(|user| (user.id, user.password_hash))
+            .unzip();
 
-    let password_matches = verify_password(request.password.0, stored_hash).await?;
+    let quotas = [
+        (limits::LOGIN_FAILURES_PER_EMAIL_AND_NETWORK, format!("{network} {email}")),
+        (limits::LOGIN_FAILURES_PER_EMAIL, email.to_owned()),
+        (limits::LOGIN_FAILURES_PER_NETWORK, network.to_string()),
+    ];
+    let password_matches =
+        verify_password_within_quotas(&state.pool, &quotas, request.password, stored_hash).await?;
     match user_id {
         Some(user_id) if password_matches => Ok(Json(create_session(&state, user_id).await?)),
         _ => Err(ApiError::new(ErrorCode::InvalidCredentials, "email or password is incorrect")),

@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use super::tokens::{Claims, TokenKeys, TokenKind};
 use crate::{
-    error::{ApiError, ApiResult, ErrorCode},
+    error::{ApiError, ApiResult, ConstraintResult, ErrorCode},
     state::AppState,
 };
 
@@ -41,6 +41,11 @@ impl Session {
     }
 }
 
+/// The error of a request whose account was deleted after it was authenticated.
+pub fn create_deleted_account_error() -> ApiError {
+    ApiError::new(ErrorCode::Unauthenticated, "account is deleted")
+}
+
 pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<SessionTokens> {
     sqlx::query_as!(
         Session,
@@ -50,7 +55,8 @@ pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<Sessio
         Utc::now() + TokenKind::Refresh.lifetime(),
     )
     .fetch_one(&state.pool)
-    .await?
+    .await
+    .map_violation("sessions_user_id_fkey", create_deleted_account_error())?
     .issue_tokens(&state.token_keys)
 }
 

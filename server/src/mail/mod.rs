@@ -1,5 +1,6 @@
 //! Outgoing mail. Handlers enqueue `Job::SendMail`; only jobs call the transport.
 
+pub mod notices;
 pub mod smtp;
 
 use async_trait::async_trait;

@@ -5,13 +5,14 @@ use sqlx::PgPool;
 use crate::support::*;
 
 const EMAIL: &str = "camille@example.org";
-const PASSWORD: &str = "correct horse battery";
+pub const PASSWORD: &str = "correct horse battery";
 
-async fn register_account(server: &TestServer, email: &str, password: &str) -> TestResponse {
-    server.anonymous.post("/auth/register", json!({ "email": email, "password": password })).await
+pub async fn register_account(server: &TestServer, email: &str, password: &str) -> TestResponse {
+    let body = json!({ "email": email, "password": password, "hasAcceptedTerms": true });
+    server.anonymous.post("/auth/register", body).await
 }
 
-async fn log_in(server: &TestServer, email: &str, password: &str) -> TestResponse {
+pub async fn log_in(server: &TestServer, email: &str, password: &str) -> TestResponse {
     server.anonymous.post("/auth/login", json!({ "email": email, "password": password })).await
 }
 
@@ -64,6 +65,16 @@ async fn registration_names_each_invalid_field(pool: PgPool) {
     let response = register_account(&server, "not an address", "short").await;
 
     assert_eq!(response.body.collect_field("fieldErrors", "field"), ["email", "password"]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn registration_requires_acceptance_of_the_terms(pool: PgPool) {
+    let server = spawn_test_server(pool).await;
+    let body = json!({ "email": EMAIL, "password": PASSWORD, "hasAcceptedTerms": false });
+
+    let response = server.anonymous.post("/auth/register", body).await;
+
+    assert_eq!(response.body.collect_field("fieldErrors", "field"), ["hasAcceptedTerms"]);
 }
 
 #[sqlx::test(migrations = false)]

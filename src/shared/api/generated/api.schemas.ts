@@ -15,14 +15,32 @@ export type AccountDisplayName = string | null;
 
 export type AccountProfession = Profession | null;
 
+/**
+ * Why the latest proof was rejected.
+ */
+export type AccountRejectReason = string | null;
+
+/**
+ * When the latest proof was submitted.
+ */
+export type AccountSubmittedAt = string | null;
+
 export interface Account {
   access: AccessLevel;
   displayName: AccountDisplayName;
   email: string;
   id: string;
   profession: AccountProfession;
+  /** Why the latest proof was rejected. */
+  rejectReason: AccountRejectReason;
   role: Role;
+  /** When the latest proof was submitted. */
+  submittedAt: AccountSubmittedAt;
   verification: VerificationStatus;
+}
+
+export interface AccountDeletion {
+  password: CurrentPassword;
 }
 
 export interface AnswerRequest {
@@ -222,10 +240,31 @@ export interface DiscussionThemePage {
 }
 
 /**
+ * @minLength 2
+ * @maxLength 40
+ */
+export type DisplayName = string;
+
+/**
  * @minLength 1
  * @maxLength 254
  */
 export type EmailAddress = string;
+
+export interface EmailChangeConfirmation {
+  code: EmailCode;
+}
+
+export interface EmailChangeRequest {
+  newEmail: EmailAddress;
+  password: CurrentPassword;
+}
+
+/**
+ * @minLength 8
+ * @maxLength 8
+ */
+export type EmailCode = string;
 
 export interface ErrorBody {
   code: ErrorCode;
@@ -392,12 +431,56 @@ export const Outcome = {
   incorrect: 'incorrect',
 } as const;
 
+export interface PasswordChange {
+  currentPassword: CurrentPassword;
+  newPassword: NewPassword;
+}
+
+export interface PasswordResetConfirmation {
+  code: EmailCode;
+  email: EmailAddress;
+  newPassword: NewPassword;
+}
+
+export interface PasswordResetRequest {
+  email: EmailAddress;
+}
+
 export interface PeerRank {
   bestScore: number;
   /** @minimum 0 */
   bucketIndex: number;
   /** Percentage of the other learners whose best score is equal or lower. */
   percentile: number;
+}
+
+export type PendingSubmissionPreviousRejection = PreviousRejection | null;
+
+export interface PendingSubmission {
+  displayName: string;
+  id: string;
+  previousRejection: PendingSubmissionPreviousRejection;
+  profession: Profession;
+  /** 1 for the user's first submission. */
+  submissionNumber: number;
+  submittedAt: string;
+  userId: string;
+}
+
+export interface PendingSubmissionCount {
+  /** Capped at 100. */
+  pendingCount: number;
+}
+
+/**
+ * Null on the last page.
+ */
+export type PendingSubmissionPageNextCursor = string | null;
+
+export interface PendingSubmissionPage {
+  items: PendingSubmission[];
+  /** Null on the last page. */
+  nextCursor: PendingSubmissionPageNextCursor;
 }
 
 /**
@@ -419,6 +502,11 @@ export const PostType = {
   reply: 'reply',
 } as const;
 
+export interface PreviousRejection {
+  reason: string;
+  rejectedAt: string;
+}
+
 export type Profession = (typeof Profession)[keyof typeof Profession];
 
 // eslint-disable-next-line @typescript-eslint/no-redeclare
@@ -431,6 +519,13 @@ export const Profession = {
   student: 'student',
   other: 'other',
 } as const;
+
+export type ProfileUpdateProfession = Profession | null;
+
+export interface ProfileUpdate {
+  displayName: DisplayName;
+  profession?: ProfileUpdateProfession;
+}
 
 /**
  * `cumulativeScore / quizCount`. Null until a quiz is finished.
@@ -472,6 +567,22 @@ a quiz is retaken. */
    */
   validatedCount: number;
   validationThreshold: number;
+}
+
+export interface ProofForm {
+  displayName: DisplayName;
+  profession: Profession;
+  /** A JPEG or PNG image of at most 2 MiB and 25 megapixels. */
+  proof: Blob;
+}
+
+/**
+ * JSON rather than bytes, so that the app loads it through its API client, which refreshes an
+expired token, and not through the platform's image loader, which caches on disk.
+ */
+export interface ProofImage {
+  /** `data:image/jpeg;base64,…` */
+  dataUri: string;
 }
 
 export interface PubSubMessage {
@@ -570,8 +681,16 @@ export interface RegisterDeviceRequest {
 
 export interface RegisterRequest {
   email: EmailAddress;
+  /** Must be true. */
+  hasAcceptedTerms: boolean;
   password: NewPassword;
 }
+
+/**
+ * @minLength 5
+ * @maxLength 500
+ */
+export type RejectReason = string;
 
 export type ReplyAuthor = Member | null;
 
@@ -772,6 +891,11 @@ export const Store = {
 export interface StoreReceipt {
   receipt: ReceiptText;
   store: Store;
+}
+
+export interface SubmissionRejection {
+  /** Shown and mailed to the applicant. */
+  reason: RejectReason;
 }
 
 export type SubscriptionProductId = string | null;
@@ -1037,6 +1161,13 @@ export type ListReportedPostsParams = {
 };
 
 export type ListSuspendedMembersParams = {
+  /**
+   * `nextCursor` of the previous page. Omit it for the first page.
+   */
+  cursor?: string;
+};
+
+export type ListPendingSubmissionsParams = {
   /**
    * `nextCursor` of the previous page. Omit it for the first page.
    */

@@ -1,5 +1,7 @@
 import type {
   LoginRequest,
+  PasswordResetConfirmation,
+  PasswordResetRequest,
   RefreshTokenRequest,
   RegisterRequest,
   SessionTokens,
@@ -44,6 +46,40 @@ export const logOut = (
   );
 };
 /**
+ * @summary Mail a reset code. The response is the same whether or not the address has an account.
+ */
+export const requestPasswordReset = (
+  passwordResetRequest: PasswordResetRequest,
+  options?: SecondParameter<typeof sendRequest<void>>,
+) => {
+  return sendRequest<void>(
+    {
+      url: `/auth/password-reset`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: passwordResetRequest,
+    },
+    options,
+  );
+};
+/**
+ * @summary Set a new password with a reset code, revoke every session and sign in.
+ */
+export const confirmPasswordReset = (
+  passwordResetConfirmation: PasswordResetConfirmation,
+  options?: SecondParameter<typeof sendRequest<SessionTokens>>,
+) => {
+  return sendRequest<SessionTokens>(
+    {
+      url: `/auth/password-reset/confirm`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: passwordResetConfirmation,
+    },
+    options,
+  );
+};
+/**
  * @summary Exchange a refresh token for a new pair of tokens.
  */
 export const refreshSession = (
@@ -79,5 +115,11 @@ export const registerAccount = (
 };
 export type LogInResult = NonNullable<Awaited<ReturnType<typeof logIn>>>;
 export type LogOutResult = NonNullable<Awaited<ReturnType<typeof logOut>>>;
+export type RequestPasswordResetResult = NonNullable<
+  Awaited<ReturnType<typeof requestPasswordReset>>
+>;
+export type ConfirmPasswordResetResult = NonNullable<
+  Awaited<ReturnType<typeof confirmPasswordReset>>
+>;
 export type RefreshSessionResult = NonNullable<Awaited<ReturnType<typeof refreshSession>>>;
 export type RegisterAccountResult = NonNullable<Awaited<ReturnType<typeof registerAccount>>>;

@@ -1,10 +1,13 @@
 export const TEXT_LIMITS = {
   CurrentPassword: { minLength: 1, maxLength: 128 },
   DeviceToken: { minLength: 1, maxLength: 512 },
+  DisplayName: { minLength: 2, maxLength: 40 },
   EmailAddress: { minLength: 1, maxLength: 254 },
+  EmailCode: { minLength: 8, maxLength: 8 },
   MessageBody: { minLength: 1, maxLength: 2000 },
   NewPassword: { minLength: 10, maxLength: 128 },
   ReceiptText: { minLength: 1, maxLength: 20000 },
+  RejectReason: { minLength: 5, maxLength: 500 },
   ReplyBody: { minLength: 1, maxLength: 3000 },
   SheetSearchText: { minLength: 1, maxLength: 100 },
   ThreadBody: { minLength: 1, maxLength: 5000 },
