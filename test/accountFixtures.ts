@@ -5,6 +5,8 @@ export const buildAccount = (overrides = {}) => ({
   profession: 'pharmacist',
   role: 'learner',
   verification: 'approved',
+  submittedAt: null,
+  rejectReason: null,
   access: 'full',
   ...overrides,
 });

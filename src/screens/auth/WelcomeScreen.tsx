@@ -38,7 +38,15 @@ export const WelcomeScreen = ({ navigation }: ScreenProps<'Welcome'>): ReactElem
               {t('auth.welcomeMessage')}
             </AppText>
           </View>
-          <Button label={t('auth.signIn')} onPress={() => navigation.navigate('SignIn')} />
+          <Button
+            label={t('auth.registration.open')}
+            onPress={() => navigation.navigate('CreateAccount')}
+          />
+          <Button
+            variant="secondary"
+            label={t('auth.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
         </Footer>
       </ScrollView>
     </Screen>

@@ -1,0 +1,68 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import { hasErrorCode } from '../../shared/api/ApiError';
+import {
+  changePassword,
+  confirmEmailChange,
+  deleteAccount,
+  requestEmailChange,
+  updateProfile,
+} from '../../shared/api/generated/accounts';
+import type {
+  Account,
+  AccountDeletion,
+  EmailChangeConfirmation,
+  EmailChangeRequest,
+  PasswordChange,
+  ProfileUpdate,
+} from '../../shared/api/generated/api.schemas';
+import { i18n } from '../../shared/i18n';
+import { showErrorToast, showToast } from '../../shared/ui/toast';
+import { accountQuery } from '../account/accountQuery';
+import { useSignOut } from '../session/useSignOut';
+
+export function useProfileMutation(): UseMutationResult<Account, Error, ProfileUpdate> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (request) => updateProfile(request),
+    onSuccess: (account) => queryClient.setQueryData(accountQuery.queryKey, account),
+  });
+}
+
+export function usePasswordChangeMutation(): UseMutationResult<unknown, Error, PasswordChange> {
+  return useMutation({ mutationFn: (request) => changePassword(request) });
+}
+
+export function useEmailCodeMutation(): UseMutationResult<unknown, Error, EmailChangeRequest> {
+  return useMutation({ mutationFn: (request) => requestEmailChange(request) });
+}
+
+export function useEmailChangeMutation(): UseMutationResult<
+  Account,
+  Error,
+  EmailChangeConfirmation
+> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (request) => confirmEmailChange(request),
+    onSuccess: (account) => queryClient.setQueryData(accountQuery.queryKey, account),
+  });
+}
+
+export function useAccountDeletionMutation(): UseMutationResult<unknown, Error, AccountDeletion> {
+  const signOut = useSignOut();
+  return useMutation({
+    mutationFn: (request) => deleteAccount(request),
+    onSuccess: async () => {
+      await signOut();
+      showToast(i18n.t('auth.deletion.done'));
+    },
+    onError: async (error) => {
+      // A retry after a lost response finds no session, and the phone still holds the user's data.
+      if (hasErrorCode(error, 'unauthenticated')) {
+        await signOut();
+        showErrorToast(error);
+      }
+    },
+  });
+}

@@ -1,0 +1,38 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectHasUnsentAnswers } from '../../features/attempts/answerQueueSlice';
+import { useSignOut } from '../../features/session/useSignOut';
+import { useAppSelector } from '../../features/store/hooks';
+import { ConfirmDialog } from '../../shared/ui/ConfirmDialog';
+import { ListRow } from '../../shared/ui/ListRow';
+import { TextButton } from '../../shared/ui/TextButton';
+
+/** Signs out, after a warning if that would erase unsent answers. */
+export const SignOutControl = ({ appearance }: { appearance: 'row' | 'link' }): ReactElement => {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  const hasUnsentAnswers = useAppSelector(selectHasUnsentAnswers);
+  const [isWarningOpen, setIsWarningOpen] = useState(false);
+  const label = t('auth.signOut.label');
+  const requestSignOut = hasUnsentAnswers ? () => setIsWarningOpen(true) : signOut;
+
+  return (
+    <>
+      {appearance === 'row' ? (
+        <ListRow icon={LogOut} title={label} hasChevron={false} onPress={requestSignOut} />
+      ) : (
+        <TextButton label={label} onPress={requestSignOut} />
+      )}
+      <ConfirmDialog
+        isOpen={isWarningOpen}
+        title={t('auth.signOut.warningTitle')}
+        message={t('auth.signOut.warningMessage')}
+        confirmLabel={t('auth.signOut.confirm')}
+        onConfirm={signOut}
+        onCancel={() => setIsWarningOpen(false)}
+      />
+    </>
+  );
+};
