@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BackgroundTasks } from '../BackgroundTasks';
+import { accountScreens } from './accountScreens';
 import { discussionScreens, moderationScreens } from './discussionScreens';
 import { HomeTabs } from './HomeTabs';
 import { messageScreens } from './messageScreens';
@@ -8,6 +9,7 @@ import { quizScreens } from './quizScreens';
 import { sheetScreens } from './sheetScreens';
 import { Stack, STACK_OPTIONS } from './stack';
 import { subscriptionScreens } from './subscriptionScreens';
+import { verifierScreens } from './verifierScreens';
 
 export const ApprovedNavigator = (): ReactElement => (
   <>
@@ -20,6 +22,8 @@ export const ApprovedNavigator = (): ReactElement => (
       {sheetScreens}
       {discussionScreens}
       {moderationScreens}
+      {accountScreens}
+      {verifierScreens}
     </Stack.Navigator>
   </>
 );

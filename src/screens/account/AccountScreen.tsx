@@ -7,6 +7,10 @@ import { Screen } from '../../shared/ui/Screen';
 import { ScrollContent } from '../../shared/ui/ScrollContent';
 import { SectionLabel } from '../../shared/ui/SectionLabel';
 import { TabTitle } from '../../shared/ui/TabTitle';
+import { AboutRow, ChangeEmailRow, ChangePasswordRow } from '../../widgets/auth/AccountRows';
+import { DeleteAccountLink } from '../../widgets/auth/DeleteAccountLink';
+import { ProfileRow } from '../../widgets/auth/ProfileRow';
+import { SignOutControl } from '../../widgets/auth/SignOutControl';
 import { BlockedMembersRow } from '../../widgets/discussions/BlockedMembersRow';
 import { InboxRow } from '../../widgets/messages/InboxRow';
 import { MessagesRow } from '../../widgets/messages/MessagesRow';
@@ -14,6 +18,7 @@ import { ReportsRow } from '../../widgets/moderation/ReportsRow';
 import { NotificationsRow } from '../../widgets/notifications/NotificationsRow';
 import { GraceNotice } from '../../widgets/subscription/GraceNotice';
 import { SubscriptionRow } from '../../widgets/subscription/SubscriptionRow';
+import { VerificationQueueRow } from '../../widgets/verification/VerificationQueueRow';
 
 export const AccountScreen = (): ReactElement => {
   const { t } = useTranslation();
@@ -24,8 +29,16 @@ export const AccountScreen = (): ReactElement => {
       <TabTitle title={t('common.tabs.Account')} />
       <ScrollContent>
         {role === 'learner' && <GraceNotice />}
-        <RowGroup>{role === 'learner' && <SubscriptionRow />}</RowGroup>
+        <RowGroup>
+          <ProfileRow />
+          {role === 'learner' && <SubscriptionRow />}
+        </RowGroup>
         {role !== 'learner' && <SectionLabel>{t('common.staffArea')}</SectionLabel>}
+        {role === 'verifier' && (
+          <RowGroup>
+            <VerificationQueueRow />
+          </RowGroup>
+        )}
         {role === 'trainer' && (
           <RowGroup>
             <InboxRow />
@@ -37,7 +50,16 @@ export const AccountScreen = (): ReactElement => {
           <MessagesRow />
           {role === 'learner' && <NotificationsRow />}
         </RowGroup>
-        <RowGroup>{role !== 'trainer' && <BlockedMembersRow />}</RowGroup>
+        <RowGroup>
+          <ChangeEmailRow />
+          <ChangePasswordRow />
+          {role !== 'trainer' && <BlockedMembersRow />}
+          <AboutRow />
+        </RowGroup>
+        <RowGroup>
+          <SignOutControl appearance="row" />
+        </RowGroup>
+        <DeleteAccountLink />
       </ScrollContent>
     </Screen>
   );
