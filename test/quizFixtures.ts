@@ -18,6 +18,7 @@ export const buildTheme = (overrides = {}) => ({
   weekStart: '2027-01-04',
   isCurrentWeek: true,
   quizzes: [buildQuiz()],
+  revisionStatus: null,
   ...overrides,
 });
 
@@ -41,6 +42,8 @@ export const buildAnswer = (questionId, feedbackOverrides = {}) => ({
     selectedOptionIds: [`${questionId}-a`],
     correctOptionIds: [`${questionId}-a`],
     explanation: `Explanation of ${questionId}`,
+    peerRates: null,
+    answerChange: null,
     ...feedbackOverrides,
   },
 });
@@ -63,5 +66,12 @@ export const buildAttempt = (overrides = {}) => ({
   questions: [buildQuestion('q1'), buildQuestion('q2')],
   answers: [],
   result: null,
+  ...overrides,
+});
+
+export const buildCurrentAnswer = (overrides = {}) => ({
+  stem: 'Stem of q1',
+  optionTexts: ['10 mg'],
+  explanation: 'Current explanation',
   ...overrides,
 });

@@ -19,6 +19,7 @@ CREATE TABLE attempts (
 CREATE UNIQUE INDEX attempts_one_open_per_quiz ON attempts (user_id, quiz_id)
     WHERE finished_at IS NULL;
 CREATE INDEX ON attempts (user_id, finished_at, id);
+CREATE INDEX ON attempts (user_id, quiz_id);
 
 CREATE TABLE attempt_answers (
     attempt_id uuid NOT NULL REFERENCES attempts ON DELETE CASCADE,
@@ -36,6 +37,8 @@ CREATE TABLE quiz_results (
     first_score integer NOT NULL,
     best_score integer NOT NULL CHECK (best_score BETWEEN first_score AND 100),
     attempt_count integer NOT NULL CHECK (attempt_count > 0),
+    -- The version of the latest attempt.
+    last_version_id uuid NOT NULL REFERENCES quiz_versions,
     PRIMARY KEY (user_id, quiz_id)
 );
 

@@ -5,6 +5,7 @@ mod database;
 mod fake_push;
 mod fake_store;
 mod file_mail;
+mod repetition;
 mod seed;
 mod themes;
 
@@ -86,6 +87,7 @@ async fn start_server(arguments: Arguments) -> anyhow::Result<()> {
 
     let dev_router = accounts::create_router()
         .merge(themes::create_router())
+        .merge(repetition::create_router())
         .merge(fake_store::create_router())
         .with_state(state.clone());
     let router = create_router(state.clone()).nest("/dev", dev_router);

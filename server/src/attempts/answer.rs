@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use super::{
     feedback::normalize_selection,
-    record::{AnswerRecord, AttemptRecord, load_attempt},
+    record::{AnswerRecord, AttemptRecord, load_attempt_for_question},
     view::AttemptAnswer,
 };
 use crate::{
@@ -21,15 +21,15 @@ use crate::{
 #[serde(rename_all = "camelCase")]
 pub struct AnswerRequest {
     #[garde(skip)]
-    question_id: Uuid,
+    pub question_id: Uuid,
     #[garde(skip)]
     #[schema(min_items = 1)]
-    option_ids: Vec<Uuid>,
+    pub option_ids: Vec<Uuid>,
 }
 
 /// Answer one question.
 ///
-/// The first answer is final: repeating it returns the same feedback, and a different answer fails
+/// The first answer is final: repeating it returns the same grade, and a different answer fails
 /// with `answer_conflict`.
 #[utoipa::path(
     post, path = "/attempts/{id}/answers", tag = "attempts",
@@ -46,7 +46,8 @@ pub async fn submit_answer(
     let mut connection = state.pool.acquire().await?;
     // Repeats only when a concurrent request stored an answer, so at most once per question.
     loop {
-        let attempt = load_attempt(&mut connection, user.id, id).await?;
+        let attempt =
+            load_attempt_for_question(&mut connection, user.id, id, request.question_id).await?;
         if let Some(answer) = apply_answer(&mut connection, attempt, &request).await? {
             return Ok(Json(answer));
         }

@@ -5,10 +5,11 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::scoring::calculate_credit;
+use super::{peer_rates::PeerRates, scoring::calculate_credit};
 use crate::{
     content::questions::Question,
     error::{ApiError, ApiResult},
+    revisions::AnswerChange,
 };
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema)]
@@ -24,9 +25,15 @@ pub enum Outcome {
 #[serde(rename_all = "camelCase")]
 pub struct Feedback {
     pub outcome: Outcome,
-    selected_option_ids: Vec<Uuid>,
-    correct_option_ids: Vec<Uuid>,
-    explanation: String,
+    pub selected_option_ids: Vec<Uuid>,
+    pub correct_option_ids: Vec<Uuid>,
+    pub explanation: String,
+    /// Null under 5 learners.
+    #[schema(required)]
+    pub peer_rates: Option<PeerRates>,
+    /// Null unless `correctOptionIds` is outdated.
+    #[schema(required)]
+    pub answer_change: Option<AnswerChange>,
 }
 
 /// Checks that `option_ids` is a possible answer to `question`, and returns it in the question's
@@ -68,5 +75,7 @@ pub fn grade_selection(question: &Question, selected_option_ids: &[Uuid]) -> Fee
         selected_option_ids: selected_option_ids.to_vec(),
         correct_option_ids: correct_options.map(|option| option.id).collect(),
         explanation: question.explanation.clone(),
+        peer_rates: None,
+        answer_change: None,
     }
 }

@@ -3,7 +3,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
-    counters::count_best_score,
+    counters::count_attempt,
     record::{AttemptRecord, AttemptResult, load_attempt},
     view::Attempt,
 };
@@ -12,6 +12,7 @@ use crate::{
     auth::access::ActiveSubscriber,
     error::{ApiError, ApiResult, ErrorCode},
     http::extract::Path,
+    repetition::enrollment::enroll_missed_questions,
     state::AppState,
 };
 
@@ -59,27 +60,32 @@ pub async fn score_attempt(
     }
 
     let result = store_result(transaction, user_id, &attempt).await?;
+    enroll_missed_questions(transaction, user_id, &attempt, result.finished_at).await?;
+    // Last, because other learners' finishes wait for the counter rows until the commit.
     if role == Some(Role::Learner) {
-        count_best_score(transaction, attempt.quiz_id, &result).await?;
+        count_attempt(transaction, &attempt, &result).await?;
     }
     attempt.result = Some(result);
     Ok(attempt)
 }
 
+/// Fails with 404 if the attempt was discarded after it was loaded.
 async fn store_result(
     transaction: &mut PgConnection,
     user_id: Uuid,
     attempt: &AttemptRecord,
-) -> sqlx::Result<AttemptResult> {
+) -> ApiResult<AttemptResult> {
     let score = attempt.calculate_running_score(attempt.answers.len());
     // The subquery on `quiz_results` reads the row as it was before this statement's upsert.
     let row = sqlx::query!(
         r#"WITH result AS (
-               INSERT INTO quiz_results (user_id, quiz_id, first_score, best_score, attempt_count)
-               VALUES ($2, $3, $4, $4, 1)
+               INSERT INTO quiz_results
+                   (user_id, quiz_id, first_score, best_score, attempt_count, last_version_id)
+               VALUES ($2, $3, $4, $4, 1, $5)
                ON CONFLICT (user_id, quiz_id) DO UPDATE
                SET best_score = greatest(quiz_results.best_score, $4),
-                   attempt_count = quiz_results.attempt_count + 1
+                   attempt_count = quiz_results.attempt_count + 1,
+                   last_version_id = $5
                RETURNING attempt_count
            )
            UPDATE attempts
@@ -93,8 +99,10 @@ async fn store_result(
         user_id,
         attempt.quiz_id,
         score,
+        attempt.quiz_version_id,
     )
-    .fetch_one(transaction)
-    .await?;
+    .fetch_optional(transaction)
+    .await?
+    .ok_or_else(|| ApiError::not_found("attempt_id", attempt.id))?;
     Ok(AttemptResult::new(score, row.previous_best_score, row.finished_at))
 }

@@ -1,11 +1,14 @@
 //! Taking a quiz: start, answer, finish, and the comparison with peers.
 
-mod answer;
+pub mod annotations;
+pub mod answer;
 pub mod counters;
 pub mod expiry;
 pub mod feedback;
 pub mod finish;
-mod record;
+mod peer_rates;
+mod question_statistics;
+pub mod record;
 pub mod scoring;
 mod start;
 mod statistics;
@@ -22,4 +25,5 @@ pub fn create_router() -> OpenApiRouter<AppState> {
         .routes(routes!(answer::submit_answer))
         .routes(routes!(finish::finish_attempt))
         .routes(routes!(statistics::get_quiz_statistics))
+        .routes(routes!(question_statistics::get_question_statistics))
 }

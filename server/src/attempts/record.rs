@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
+    annotations::QuestionAnnotation,
     expiry::calculate_idle_cutoff,
     scoring::{calculate_score, is_validated},
 };
@@ -21,6 +22,7 @@ use crate::{
 pub struct AttemptRecord {
     pub id: Uuid,
     pub quiz_id: Uuid,
+    pub quiz_version_id: Uuid,
     pub quiz_kind: QuizKind,
     pub theme_id: Uuid,
     pub theme_title: String,
@@ -31,6 +33,7 @@ pub struct AttemptRecord {
     pub question_ids: Vec<Uuid>,
     /// In order of arrival.
     pub answers: Vec<AnswerRecord>,
+    pub annotations: Vec<QuestionAnnotation>,
     pub result: Option<AttemptResult>,
 }
 
@@ -64,6 +67,10 @@ impl AttemptRecord {
         self.questions.iter().find(|question| question.id == question_id)
     }
 
+    pub fn find_annotation(&self, question_id: Uuid) -> Option<&QuestionAnnotation> {
+        self.annotations.iter().find(|annotation| annotation.question_id == question_id)
+    }
+
     /// Each answered question with its selected option ids, in order of arrival.
     pub fn iter_answers(&self) -> impl Iterator<Item = (&Question, &[Uuid])> {
         self.answers.iter().filter_map(|answer| {
@@ -84,6 +91,25 @@ pub async fn load_attempt(
     user_id: Uuid,
     attempt_id: Uuid,
 ) -> ApiResult<AttemptRecord> {
+    fetch_attempt(connection, user_id, attempt_id, None).await
+}
+
+/// Like [`load_attempt`], but loads only the annotation of `question_id`.
+pub async fn load_attempt_for_question(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    attempt_id: Uuid,
+    question_id: Uuid,
+) -> ApiResult<AttemptRecord> {
+    fetch_attempt(connection, user_id, attempt_id, Some(question_id)).await
+}
+
+async fn fetch_attempt(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    attempt_id: Uuid,
+    annotated_question_id: Option<Uuid>,
+) -> ApiResult<AttemptRecord> {
     let row = sqlx::query!(
         r#"SELECT quiz_id, quiz_version_id, kind AS "quiz_kind: QuizKind", theme_id, title,
                   withdrawn_at, question_ids, finished_at, score, previous_best_score,
@@ -91,7 +117,12 @@ pub async fn load_attempt(
                        json_build_object('question_id', question_id, 'option_ids', option_ids)
                        ORDER BY answer_number)
                    FROM attempt_answers WHERE attempt_id = attempts.id
-                  ) AS "answers: Json<Vec<AnswerRecord>>"
+                  ) AS "answers: Json<Vec<AnswerRecord>>",
+                  (SELECT json_agg(question_annotations) FROM question_annotations
+                   WHERE question_id = ANY(ARRAY(
+                       SELECT id FROM unnest(question_ids) AS id
+                       WHERE coalesce(id = $4, answer_count > 0)))
+                  ) AS "annotations: Json<Vec<QuestionAnnotation>>"
            FROM attempts
            JOIN quizzes ON quizzes.id = quiz_id
            JOIN themes ON themes.id = theme_id
@@ -100,6 +131,7 @@ pub async fn load_attempt(
         attempt_id,
         user_id,
         calculate_idle_cutoff(),
+        annotated_question_id,
     )
     .fetch_optional(&mut *connection)
     .await?
@@ -108,6 +140,7 @@ pub async fn load_attempt(
     Ok(AttemptRecord {
         id: attempt_id,
         quiz_id: row.quiz_id,
+        quiz_version_id: row.quiz_version_id,
         quiz_kind: row.quiz_kind,
         theme_id: row.theme_id,
         theme_title: row.title,
@@ -115,6 +148,7 @@ pub async fn load_attempt(
         questions: load_questions(connection, row.quiz_version_id).await?,
         question_ids: row.question_ids,
         answers: row.answers.map(|Json(answers)| answers).unwrap_or_default(),
+        annotations: row.annotations.map(|Json(annotations)| annotations).unwrap_or_default(),
         result: row.score.zip(row.finished_at).map(|(score, finished_at)| {
             AttemptResult::new(score, row.previous_best_score, finished_at)
         }),

@@ -28,6 +28,10 @@ pub fn calculate_credit(question: &Question, selected_option_ids: &[Uuid]) -> Ra
     Rational64::new(net_correct_count, correct_count as i64)
 }
 
+pub fn earns_full_credit(question: &Question, selected_option_ids: &[Uuid]) -> bool {
+    calculate_credit(question, selected_option_ids) == Rational64::ONE
+}
+
 /// Score out of 100 for `answers`, with the points of all `questions` as the denominator.
 pub fn calculate_score<'a>(
     questions: &[Question],

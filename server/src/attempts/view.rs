@@ -52,9 +52,13 @@ impl AttemptAnswer {
     /// Describes `attempt.answers[answer_index]`, which answers `question`.
     pub fn new(attempt: &AttemptRecord, answer_index: usize, question: &Question) -> Self {
         let running_score = attempt.calculate_running_score(answer_index + 1);
+        let mut feedback = grade_selection(question, &attempt.answers[answer_index].option_ids);
+        if let Some(annotation) = attempt.find_annotation(question.id) {
+            feedback = annotation.annotate_feedback(question, feedback);
+        }
         Self {
             question_id: question.id,
-            feedback: grade_selection(question, &attempt.answers[answer_index].option_ids),
+            feedback,
             running_score,
             score_gain: running_score - attempt.calculate_running_score(answer_index),
         }

@@ -9,6 +9,7 @@ use super::{
     markdown::render_markdown,
     model::{BibEntry, QuizKind},
 };
+use crate::revisions::compare_versions;
 
 /// A first publication holds both quizzes and the sheet; a revision holds what changed.
 pub struct Publication {
@@ -85,6 +86,7 @@ pub async fn publish_content(
     for quiz in &publication.quizzes {
         insert_quiz_version(transaction, theme_id, revision_id, quiz).await?;
     }
+    compare_versions(transaction, theme_id).await?;
     if let Some(sheet) = &publication.sheet {
         replace_sheet(transaction, theme_id, sheet).await?;
     }

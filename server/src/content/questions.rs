@@ -56,12 +56,27 @@ impl From<&Question> for QuestionPrompt {
     }
 }
 
+/// One option joined with its question.
+struct OptionRow {
+    id: Uuid,
+    question_key: Uuid,
+    stem: String,
+    multiple: bool,
+    explanation: String,
+    points: i32,
+    option_id: Uuid,
+    option_key: Uuid,
+    text: String,
+    correct: bool,
+}
+
 /// Loads a version's questions and options in the author's order.
 pub async fn load_questions(
     connection: &mut PgConnection,
     quiz_version_id: Uuid,
 ) -> sqlx::Result<Vec<Question>> {
-    let rows = sqlx::query!(
+    let rows = sqlx::query_as!(
+        OptionRow,
         "SELECT questions.id, question_key, stem, multiple, explanation, points,
                 options.id AS option_id, option_key, options.text, correct
          FROM questions JOIN options ON options.question_id = questions.id
@@ -71,7 +86,29 @@ pub async fn load_questions(
     )
     .fetch_all(connection)
     .await?;
+    Ok(group_options(&rows))
+}
 
+/// Loads questions of any quiz versions, in the order of `question_ids`.
+pub async fn load_questions_by_id(
+    connection: &mut PgConnection,
+    question_ids: &[Uuid],
+) -> sqlx::Result<Vec<Question>> {
+    let rows = sqlx::query_as!(
+        OptionRow,
+        "SELECT questions.id, question_key, stem, multiple, explanation, points,
+                options.id AS option_id, option_key, options.text, correct
+         FROM questions JOIN options ON options.question_id = questions.id
+         WHERE questions.id = ANY($1)
+         ORDER BY array_position($1, questions.id), options.position",
+        question_ids,
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(group_options(&rows))
+}
+
+fn group_options(rows: &[OptionRow]) -> Vec<Question> {
     let questions = rows.chunk_by(|left, right| left.id == right.id).map(|option_rows| {
         let question = &option_rows[0];
         let options = option_rows.iter().map(|row| QuestionOption {
@@ -90,5 +127,5 @@ pub async fn load_questions(
             options: options.collect(),
         }
     });
-    Ok(questions.collect())
+    questions.collect()
 }

@@ -21,6 +21,7 @@ pub struct Quiz {
     pub theme_id: Uuid,
     kind: QuizKind,
     version: i32,
+    /// Questions in the open attempt, which may be on an earlier version, or else in this version.
     question_count: i32,
     /// Number of finished attempts.
     attempt_count: i32,
@@ -66,7 +67,9 @@ pub async fn load_quizzes(
     theme_ids: &[Uuid],
 ) -> sqlx::Result<Vec<Quiz>> {
     sqlx::query!(
-        r#"SELECT quizzes.id, theme_id, kind AS "kind: QuizKind", version, question_count,
+        r#"SELECT quizzes.id, theme_id, kind AS "kind: QuizKind", version,
+                  coalesce(cardinality(open_attempts.question_ids), question_count)
+                      AS "question_count!",
                   results.attempt_count AS "attempt_count?", results.best_score AS "best_score?",
                   open_attempts.answer_count AS "open_answer_count?"
            FROM quizzes

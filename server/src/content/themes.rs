@@ -17,6 +17,7 @@ use crate::{
         extract::{Path, ValidQuery},
         pagination::{PAGE_QUERY_LIMIT, PageQuery, truncate_page},
     },
+    revisions::notices::{RevisionStatus, load_revisions},
     state::AppState,
 };
 
@@ -29,6 +30,9 @@ pub struct Theme {
     week_start: NaiveDate,
     is_current_week: bool,
     quizzes: Vec<Quiz>,
+    /// Status of the latest revision. Null unless the caller studied the theme before it.
+    #[schema(required)]
+    revision_status: Option<RevisionStatus>,
 }
 
 define_page!(ThemePage, Theme);
@@ -100,6 +104,7 @@ async fn build_themes(
 ) -> sqlx::Result<Vec<Theme>> {
     let theme_ids: Vec<Uuid> = rows.iter().map(|row| row.id).collect();
     let mut quizzes = load_quizzes(&state.pool, user_id, &theme_ids).await?;
+    let revisions = load_revisions(&state.pool, user_id, &theme_ids).await?;
     let current_week_start = calculate_week_start(Utc::now(), state.config.time_zone);
 
     let themes = rows.into_iter().map(|row| Theme {
@@ -109,6 +114,10 @@ async fn build_themes(
         week_start: row.week_start,
         is_current_week: row.week_start == current_week_start,
         quizzes: quizzes.extract_if(.., |quiz| quiz.theme_id == row.id).collect(),
+        revision_status: revisions
+            .iter()
+            .find(|revision| revision.theme_id == row.id)
+            .map(|revision| revision.status),
     });
     Ok(themes.collect())
 }

@@ -6,6 +6,7 @@ import { useAttemptQuery } from '../../features/attempts/attemptQueries';
 import type { ScreenProps } from '../../shared/navigation/routes';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { NavigationBar } from '../../shared/ui/NavigationBar';
+import { OfflineNotice } from '../../shared/ui/OfflineNotice';
 import { QueryView } from '../../shared/ui/QueryView';
 import { Screen } from '../../shared/ui/Screen';
 import { ScrollContent } from '../../shared/ui/ScrollContent';
@@ -26,6 +27,7 @@ export const AnswerReviewScreen = ({ route }: ScreenProps<'AnswerReview'>): Reac
       >
         {(attempt) => (
           <ScrollContent>
+            <OfflineNotice message={t('quiz.review.offline')} />
             {attempt.withdrawn && (
               <EmptyState
                 icon={EyeOff}

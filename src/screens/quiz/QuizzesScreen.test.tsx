@@ -55,3 +55,42 @@ it('recovers from a failed load with Retry', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Statins' })).toBeOnTheScreen();
 });
+
+it.each([
+  ['the newest theme', [buildTheme({ revisionStatus: 'unread' })]],
+  ['an earlier theme', [buildTheme({ id: 'newest' }), buildTheme({ revisionStatus: 'unread' })]],
+])('opens What changed from the Updated chip of %s', async (_description, themes) => {
+  apiMock.onGet('/themes').reply(200, buildPage(themes));
+  const { navigationActions } = await renderScreen(QuizzesScreen);
+
+  await userEvent.press(await screen.findByText('Updated'));
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'RevisionNotice', params: { themeId: 'theme' } } },
+  ]);
+});
+
+it.each([
+  [1, 0, '1 question due'],
+  [100, 0, '99+ questions due'],
+  [4, 1, '4 questions due, 1 with a new answer'],
+])('describes %i due questions of which %i changed', async (dueCount, changedCount, expected) => {
+  mockQuiz({});
+  apiMock.onGet('/repetition').reply(200, { dueCount, changedCount });
+
+  await renderScreen(QuizzesScreen);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('opens the Paywall from spaced repetition after a lapse', async () => {
+  mockQuiz({});
+  apiMock.onGet('/repetition').reply(200, { dueCount: 2, changedCount: 0 });
+  const { navigationActions } = await renderScreen(QuizzesScreen, {
+    account: { access: 'lapsed' },
+  });
+
+  await userEvent.press(await screen.findByText('Review your mistakes'));
+
+  expect(navigationActions).toMatchObject([{ payload: { name: 'Paywall' } }]);
+});

@@ -4,6 +4,7 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 
+import { useRepetitionSummaryQuery } from '../../features/repetition/repetitionQueries';
 import { useThemesQuery } from '../../features/themes/themeQueries';
 import type { Theme } from '../../shared/api/generated/api.schemas';
 import { RADII, SPACING } from '../../shared/tokens/layout';
@@ -14,14 +15,21 @@ import { PagedList } from '../../shared/ui/PagedList';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionLabel } from '../../shared/ui/SectionLabel';
 import { Skeleton, SkeletonBlock, SkeletonRow } from '../../shared/ui/Skeleton';
+import { useRefreshControl } from '../../shared/ui/useRefreshControl';
 import { useStatusBarBackdrop } from '../../shared/ui/useStatusBarBackdrop';
 import { AnswerQueueNotices } from '../../widgets/quiz/AnswerQueueNotices';
+import { RepetitionCard } from '../../widgets/repetition/RepetitionCard';
 import { ThemeCard } from '../../widgets/themes/ThemeCard';
 import { WeekHeader } from '../../widgets/themes/WeekHeader';
 
 export const QuizzesScreen = (): ReactElement => {
   const { t } = useTranslation();
   const themesQuery = useThemesQuery();
+  const repetitionQuery = useRepetitionSummaryQuery();
+  const refreshControl = useRefreshControl(() => {
+    repetitionQuery.refetch();
+    return themesQuery.refetch();
+  });
   const { backdrop, scrollProps } = useStatusBarBackdrop();
   const listRef = useRef<FlatList<Theme>>(null);
   useScrollToTop(listRef);
@@ -41,6 +49,7 @@ export const QuizzesScreen = (): ReactElement => {
         {...scrollProps}
         ref={listRef}
         query={themesQuery}
+        refreshControl={refreshControl}
         renderItem={renderTheme}
         initialNumToRender={4}
         ListHeaderComponentStyle={styles.header}
@@ -49,6 +58,7 @@ export const QuizzesScreen = (): ReactElement => {
             <WeekHeader theme={newestTheme} isLoading={themesQuery.isPending} />
             {newestTheme && <OfflineNotice message={t('quiz.listOffline')} />}
             <AnswerQueueNotices />
+            <RepetitionCard summary={repetitionQuery.data} />
           </>
         }
         skeleton={

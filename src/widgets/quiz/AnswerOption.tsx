@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorToken } from '../../shared/tokens/colors';
 import { RADII, SPACING } from '../../shared/tokens/layout';
@@ -11,15 +11,22 @@ import { createStyleHook } from '../../shared/tokens/useColors';
 import { AppText } from '../../shared/ui/AppText';
 import { SelectionMark } from '../../shared/ui/SelectionMark';
 import { Touchable } from '../../shared/ui/Touchable';
+import { PercentageBar } from './PercentageBar';
 
-/** `avoided` is a wrong option that the learner did not select. */
-export type OptionGrade = 'correct' | 'incorrect' | 'missed' | 'avoided';
+/**
+ * `avoided` is a wrong option that the learner did not select. `wasCorrect` and `wasIncorrect` grade
+ * the options of an outdated question.
+ */
+export type OptionGrade =
+  'correct' | 'incorrect' | 'missed' | 'avoided' | 'wasCorrect' | 'wasIncorrect';
 
 const GRADE_MARKS: Record<OptionGrade, { color: ColorToken; icon?: LucideIcon }> = {
   correct: { color: 'successText', icon: Check },
   incorrect: { color: 'dangerText', icon: X },
   missed: { color: 'successText' },
   avoided: { color: 'track' },
+  wasCorrect: { color: 'warningText' },
+  wasIncorrect: { color: 'textSecondary' },
 };
 
 type AnswerOptionProps = {
@@ -28,6 +35,8 @@ type AnswerOptionProps = {
   isSelected: boolean;
   /** Undefined until the question has feedback. */
   grade?: OptionGrade;
+  /** Percentage of learners who selected this option. */
+  peerPercentage?: number;
   /** Undefined once the answer is locked. */
   onPress?: () => void;
 };
@@ -37,11 +46,13 @@ export const AnswerOption = ({
   kind,
   isSelected,
   grade,
+  peerPercentage,
   onPress,
 }: AnswerOptionProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const mark = grade && GRADE_MARKS[grade];
+  const isAvoided = grade === 'avoided';
 
   return (
     <Touchable
@@ -52,13 +63,33 @@ export const AnswerOption = ({
       style={[styles.option, isSelected && styles.selected, grade && styles[grade]]}
     >
       <SelectionMark kind={kind} isSelected={isSelected} {...mark} />
-      <AppText color={grade === 'avoided' ? 'textSecondary' : 'textPrimary'} style={styles.text}>
-        {text}
-      </AppText>
-      {grade && grade !== 'avoided' && (
-        <AppText variant="caption" color={mark?.color} maxFontSizeMultiplier={1.3}>
-          {t(`quiz.option.${grade}`)}
-        </AppText>
+      <View style={styles.content}>
+        <AppText color={isAvoided ? 'textSecondary' : 'textPrimary'}>{text}</AppText>
+        {mark && peerPercentage !== undefined && (
+          <PercentageBar
+            percentage={peerPercentage}
+            color={isAvoided ? 'iconMuted' : mark.color}
+            height={4}
+          />
+        )}
+      </View>
+      {mark && (
+        <View style={styles.labels}>
+          {peerPercentage !== undefined && (
+            <AppText
+              variant="labelBold"
+              color={isAvoided ? 'textSecondary' : mark.color}
+              maxFontSizeMultiplier={1.3}
+            >
+              {t('quiz.percentage', { percentage: peerPercentage })}
+            </AppText>
+          )}
+          {!isAvoided && (
+            <AppText variant="caption" color={mark.color} maxFontSizeMultiplier={1.3}>
+              {t(`quiz.option.${grade}`)}
+            </AppText>
+          )}
+        </View>
       )}
     </Touchable>
   );
@@ -83,6 +114,10 @@ const useStyles = createStyleHook((colors) =>
     incorrect: { borderColor: colors.dangerText, backgroundColor: colors.dangerBackground },
     missed: { borderColor: colors.successText, borderStyle: 'dashed' },
     avoided: {},
-    text: { flex: 1 },
+    wasCorrect: { borderColor: colors.warningText, backgroundColor: colors.warningBackground },
+    wasIncorrect: { borderColor: colors.iconMuted, backgroundColor: colors.surface },
+    content: { flex: 1, gap: 4 },
+    // Two labels extend into the padding, so that grading does not make the option taller.
+    labels: { minWidth: 56, alignItems: 'flex-end', marginVertical: -4 },
   }),
 );

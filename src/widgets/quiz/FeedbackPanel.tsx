@@ -7,18 +7,32 @@ import type { Feedback } from '../../shared/api/generated/api.schemas';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { useDoubleTapGuard } from '../../shared/hooks/useDoubleTapGuard';
 import { useEntryProgress } from '../../shared/hooks/useEntryProgress';
+import { i18n } from '../../shared/i18n';
 import { RADII } from '../../shared/tokens/layout';
 import { createStyleHook } from '../../shared/tokens/useColors';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Footer } from '../../shared/ui/Footer';
+import { FeedbackExplanation } from './FeedbackExplanation';
 import { OutcomeHeading } from './OutcomeHeading';
 
 /** A longer explanation scrolls, so that the options stay in view. */
 const MAX_EXPLANATION_HEIGHT_RATIO = 0.34;
 const ENTRY_OFFSET = 80;
 
+function buildAnnouncement(feedback: Feedback | undefined): string {
+  if (!feedback) {
+    return `${i18n.t('quiz.outcome.saved')}. ${i18n.t('quiz.player.savedMessage')}`;
+  }
+  if (feedback.answerChange) {
+    const explanation = feedback.answerChange.currentAnswer?.explanation;
+    return `${i18n.t('quiz.outcome.outdated')}. ${explanation ?? i18n.t('revisions.removedTitle')}`;
+  }
+  return `${i18n.t(`quiz.outcome.${feedback.outcome}`)}. ${feedback.explanation}`;
+}
+
 type FeedbackPanelProps = {
+  stem: string;
   /** Undefined while the answer waits in the queue. */
   feedback: Feedback | undefined;
   scoreGain?: number;
@@ -27,6 +41,7 @@ type FeedbackPanelProps = {
 };
 
 export const FeedbackPanel = ({
+  stem,
   feedback,
   scoreGain,
   nextLabel,
@@ -40,10 +55,7 @@ export const FeedbackPanel = ({
   const entryStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - entryProgress.value) * ENTRY_OFFSET }],
   }));
-
-  const state = feedback?.outcome ?? 'saved';
-  const explanation = feedback?.explanation ?? t('quiz.player.savedMessage');
-  useAnnouncement(`${t(`quiz.outcome.${state}`)}. ${explanation}`);
+  useAnnouncement(buildAnnouncement(feedback));
 
   return (
     <Animated.View style={[styles.panel, entryStyle]}>
@@ -54,8 +66,14 @@ export const FeedbackPanel = ({
           style={{ maxHeight }}
           contentContainerStyle={styles.content}
         >
-          <OutcomeHeading state={state} scoreGain={scoreGain} />
-          <AppText variant="explanation">{explanation}</AppText>
+          {feedback ? (
+            <FeedbackExplanation stem={stem} feedback={feedback} scoreGain={scoreGain} />
+          ) : (
+            <>
+              <OutcomeHeading state="saved" />
+              <AppText variant="explanation">{t('quiz.player.savedMessage')}</AppText>
+            </>
+          )}
         </ScrollView>
         <Button label={nextLabel} isDisabled={isGuarded} onPress={onNext} />
       </Footer>

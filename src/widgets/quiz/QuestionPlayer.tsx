@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -11,6 +11,8 @@ import { FeedbackPanel } from './FeedbackPanel';
 import { QuestionView } from './QuestionView';
 
 type QuestionPlayerProps = {
+  /** Scrolls with the question, above its stem. */
+  header?: ReactNode;
   question: QuestionPrompt;
   feedback: Feedback | undefined;
   /** A selection that is locked and queued, and will be graded later. */
@@ -24,6 +26,7 @@ type QuestionPlayerProps = {
 
 /** One question from selection to feedback. Give it the question's id as its `key`. */
 export const QuestionPlayer = ({
+  header,
   question,
   feedback,
   savedOptionIds,
@@ -46,6 +49,7 @@ export const QuestionPlayer = ({
         // The feedback panel shrinks this view and could cover the graded options.
         onLayout={() => feedback && scrollViewRef.current?.scrollToEnd({ animated: false })}
       >
+        {header}
         <QuestionView
           question={question}
           selectedOptionIds={finalOptionIds ?? selectedOptionIds}
@@ -54,7 +58,7 @@ export const QuestionPlayer = ({
         />
       </ScrollView>
       {finalOptionIds ? (
-        <FeedbackPanel {...panelProps} feedback={feedback} />
+        <FeedbackPanel {...panelProps} stem={question.stem} feedback={feedback} />
       ) : (
         <Footer followsKeyboard={false}>
           <Button

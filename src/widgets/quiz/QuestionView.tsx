@@ -16,10 +16,17 @@ type QuestionViewProps = {
 
 function gradeOption(optionId: string, feedback: Feedback): OptionGrade {
   const isCorrect = feedback.correctOptionIds.includes(optionId);
-  if (feedback.selectedOptionIds.includes(optionId)) {
-    return isCorrect ? 'correct' : 'incorrect';
+  const isSelected = feedback.selectedOptionIds.includes(optionId);
+  if (!isCorrect && !isSelected) {
+    return 'avoided';
   }
-  return isCorrect ? 'missed' : 'avoided';
+  if (feedback.answerChange) {
+    return isCorrect ? 'wasCorrect' : 'wasIncorrect';
+  }
+  if (!isSelected) {
+    return 'missed';
+  }
+  return isCorrect ? 'correct' : 'incorrect';
 }
 
 export const QuestionView = ({
@@ -50,15 +57,21 @@ export const QuestionView = ({
             {t(question.multiple ? 'quiz.player.selectMany' : 'quiz.player.selectOne')}
           </AppText>
         )}
+        {feedback?.peerRates && (
+          <AppText variant="caption" color="textSecondary">
+            {t('quiz.player.peerRates', { total: feedback.peerRates.learnerCount })}
+          </AppText>
+        )}
       </View>
       <View role={question.multiple ? 'group' : 'radiogroup'} style={styles.options}>
-        {question.options.map(({ id, text }) => (
+        {question.options.map(({ id, text }, index) => (
           <AnswerOption
             key={id}
             text={text}
             kind={question.multiple ? 'checkbox' : 'radio'}
             isSelected={selectedOptionIds.includes(id)}
             grade={feedback && gradeOption(id, feedback)}
+            peerPercentage={feedback?.peerRates?.percentages[index]}
             onPress={onChange && (() => onChange(toggleOption(id)))}
           />
         ))}

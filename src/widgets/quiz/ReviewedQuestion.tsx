@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Attempt, QuestionPrompt } from '../../shared/api/generated/api.schemas';
-import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
-import { OutcomeHeading } from './OutcomeHeading';
+import { ContactTrainerButton } from '../messages/ContactTrainerButton';
+import { FeedbackExplanation } from './FeedbackExplanation';
 import { QuestionCaption } from './QuestionCaption';
 import { QuestionView } from './QuestionView';
 
@@ -19,12 +19,21 @@ export const ReviewedQuestion = ({
     return null;
   }
   const { feedback, scoreGain } = answer;
+  const { quizId, quizKind, themeTitle } = attempt;
 
   return (
     <View>
       <QuestionCaption
         questionIndex={attempt.questions.indexOf(question)}
         questionCount={attempt.questions.length}
+        action={
+          <ContactTrainerButton
+            quizId={quizId}
+            quizKind={quizKind}
+            themeTitle={themeTitle}
+            question={question}
+          />
+        }
       />
       <QuestionView
         question={question}
@@ -32,8 +41,7 @@ export const ReviewedQuestion = ({
         feedback={feedback}
       />
       <Card style={styles.explanation}>
-        <OutcomeHeading state={feedback.outcome} scoreGain={scoreGain} />
-        <AppText variant="explanation">{feedback.explanation}</AppText>
+        <FeedbackExplanation stem={question.stem} feedback={feedback} scoreGain={scoreGain} />
       </Card>
     </View>
   );

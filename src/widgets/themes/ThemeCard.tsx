@@ -6,13 +6,14 @@ import type { Theme } from '../../shared/api/generated/api.schemas';
 import { SPACING } from '../../shared/tokens/layout';
 import { Card } from '../../shared/ui/Card';
 import { EqualColumns } from '../../shared/ui/EqualColumns';
-import { ListRow } from '../../shared/ui/ListRow';
+import { RevisionRow } from '../revisions/RevisionRow';
 import { QuizTile } from './QuizTile';
 import { ThemeBadge } from './ThemeBadge';
 
 export const ThemeCard = memo(({ theme }: { theme: Theme }): ReactElement => (
   <Card style={styles.card}>
-    <ListRow
+    <RevisionRow
+      theme={theme}
       leading={<ThemeBadge themeId={theme.id} category={theme.category} />}
       title={theme.title}
       subtitle={describeWeek(theme)}

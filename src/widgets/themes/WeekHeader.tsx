@@ -1,3 +1,4 @@
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,10 @@ import { Card } from '../../shared/ui/Card';
 import { type CapsuleLayout, HeroBackground } from '../../shared/ui/HeroBackground';
 import { LogoMark } from '../../shared/ui/LogoMark';
 import { RowGroup } from '../../shared/ui/RowGroup';
+import { ShapeBadge } from '../../shared/ui/ShapeBadge';
 import { SkeletonBlock, SkeletonRow } from '../../shared/ui/Skeleton';
+import { MessagesButton } from '../messages/MessagesButton';
+import { RevisionRow } from '../revisions/RevisionRow';
 import { QuizRow } from './QuizRow';
 
 const CAPSULES: CapsuleLayout[] = [{ top: 58, right: -56, width: 200, angle: 145 }];
@@ -39,6 +43,7 @@ export const WeekHeader = ({ theme, isLoading }: WeekHeaderProps): ReactElement 
         >
           {t('common.appName')}
         </AppText>
+        <MessagesButton />
       </View>
       {isLoading && (
         <View style={styles.content}>
@@ -66,6 +71,13 @@ export const WeekHeader = ({ theme, isLoading }: WeekHeaderProps): ReactElement 
             {theme.quizzes.map((quiz) => (
               <QuizRow key={quiz.id} quiz={quiz} themeTitle={theme.title} />
             ))}
+            {theme.revisionStatus && (
+              <RevisionRow
+                theme={theme}
+                leading={<ShapeBadge hue="orange" icon={RotateCcwClock} />}
+                title={t('revisions.title')}
+              />
+            )}
           </RowGroup>
         </View>
       )}

@@ -145,7 +145,13 @@ async fn insert_attempt(
 
     score_attempt(transaction, user_id, attempt_id).await?;
     sqlx::query!(
-        "UPDATE attempts SET started_at = $2, last_activity_at = $3, finished_at = $3 WHERE id = $1",
+        "WITH attempt AS (
+             UPDATE attempts SET started_at = $2, last_activity_at = $3, finished_at = $3
+             WHERE id = $1
+             RETURNING user_id, quiz_id
+         )
+         UPDATE repetition_items SET due_at = $3 + make_interval(days => interval_days)
+         WHERE (user_id, quiz_id) IN (SELECT * FROM attempt)",
         attempt_id,
         finished_at - TimeDelta::minutes(3),
         finished_at,

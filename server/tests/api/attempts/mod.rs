@@ -1,4 +1,6 @@
 mod answer;
 mod finish;
+mod peer_rates;
+mod question_statistics;
 mod start;
 mod statistics;

@@ -135,3 +135,14 @@ async fn another_users_attempt_is_not_found(pool: PgPool) {
     other_learner.answer_question(&attempt, 0, &["correct"]).await.assert_error(404, "not_found");
     other_learner.finish_attempt(&attempt).await.assert_error(404, "not_found");
 }
+
+#[sqlx::test(migrations = false)]
+async fn quiz_reports_the_question_count_of_the_open_attempt(pool: PgPool) {
+    let (server, theme, learner) = set_up_quiz(pool, build_questions(3)).await;
+    learner.start_attempt(theme.quiz_id).await;
+
+    let revision = ThemeFixture { questions: build_questions(1), ..Default::default() };
+    server.revise_theme(&theme, revision, "Fewer questions").await;
+
+    assert_eq!(learner.get(format!("/quizzes/{}", theme.quiz_id)).await.body["questionCount"], 3);
+}

@@ -1,1 +1,4 @@
-
+mod changes;
+mod feedback;
+pub mod fixtures;
+mod notices;

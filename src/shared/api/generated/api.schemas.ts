@@ -43,6 +43,15 @@ export interface AccountDeletion {
   password: CurrentPassword;
 }
 
+export type AnswerChangeCurrentAnswer = CurrentAnswer | null;
+
+/**
+ * Says that a later version of the quiz no longer accepts a question's answer.
+ */
+export interface AnswerChange {
+  currentAnswer: AnswerChangeCurrentAnswer;
+}
+
 export interface AnswerRequest {
   /** @minItems 1 */
   optionIds: string[];
@@ -108,6 +117,19 @@ export interface BibEntry {
   citation: string;
   sourceLabel: string;
   url: BibEntryUrl;
+}
+
+export type ChangedQuestionCurrentAnswer = CurrentAnswer | null;
+
+export interface ChangedQuestion {
+  changedAt: string;
+  currentAnswer: ChangedQuestionCurrentAnswer;
+  /** Texts of the options that were correct. */
+  earlierOptionTexts: string[];
+  earlierStem: string;
+  /** Id of the earlier version. */
+  id: string;
+  quizKind: QuizKind;
 }
 
 export type ConversationLearnerName = string | null;
@@ -191,6 +213,13 @@ export interface CreateThreadRequest {
   kind: ThreadKind;
   themeId: string;
   title: ThreadTitle;
+}
+
+export interface CurrentAnswer {
+  explanation: string;
+  /** Texts of the correct options. */
+  optionTexts: string[];
+  stem: string;
 }
 
 /**
@@ -320,13 +349,19 @@ export interface ExcerptSegment {
   text: string;
 }
 
+export type FeedbackAnswerChange = AnswerChange | null;
+
+export type FeedbackPeerRates = PeerRates | null;
+
 /**
  * What a learner sees after answering.
  */
 export interface Feedback {
+  answerChange: FeedbackAnswerChange;
   correctOptionIds: string[];
   explanation: string;
   outcome: Outcome;
+  peerRates: FeedbackPeerRates;
   selectedOptionIds: string[];
 }
 
@@ -407,6 +442,16 @@ export type MessageBody = string;
  */
 export type NewPassword = string;
 
+/**
+ * A revision published after the caller took one of the theme's quizzes or bookmarked its sheet.
+ */
+export interface NoticedRevision {
+  changeNote: string;
+  id: string;
+  publishedAt: string;
+  status: RevisionStatus;
+}
+
 export interface NotificationSettings {
   /** Whether the account is notified of each new theme. False until the user turns it on. */
   newThemes: boolean;
@@ -419,6 +464,14 @@ export interface OpenReportCount {
 
 export interface OptionPrompt {
   id: string;
+  text: string;
+}
+
+export interface OptionStatistics {
+  correct: boolean;
+  id: string;
+  learnerCount: number;
+  percentage: number;
   text: string;
 }
 
@@ -452,6 +505,12 @@ export interface PeerRank {
   bucketIndex: number;
   /** Percentage of the other learners whose best score is equal or lower. */
   percentile: number;
+}
+
+export interface PeerRates {
+  learnerCount: number;
+  /** Percentage of learners who selected each option, in the question's option order. */
+  percentages: number[];
 }
 
 export type PendingSubmissionPreviousRejection = PreviousRejection | null;
@@ -600,6 +659,26 @@ export interface QuestionPrompt {
   stem: string;
 }
 
+/**
+ * Percentage of them whose selection earns full points. Null if there is none.
+ */
+export type QuestionStatisticsSuccessPercentage = number | null;
+
+export interface QuestionStatistics {
+  /** Whether a wrong option is selected more often than a correct one. */
+  flagged: boolean;
+  id: string;
+  /** Learners whose first attempt had this stem and these option texts. */
+  learnerCount: number;
+  /** Learners' messages about any version of the question, capped at 100. */
+  messageCount: number;
+  options: OptionStatistics[];
+  quizKind: QuizKind;
+  stem: string;
+  /** Percentage of them whose selection earns full points. Null if there is none. */
+  successPercentage: QuestionStatisticsSuccessPercentage;
+}
+
 export type QuizBestScore = number | null;
 
 /**
@@ -618,6 +697,7 @@ export interface Quiz {
   kind: QuizKind;
   /** Number of answers in the open attempt; null when there is none to resume. */
   openAnswerCount: QuizOpenAnswerCount;
+  /** Questions in the open attempt, which may be on an earlier version, or else in this version. */
   questionCount: number;
   themeId: string;
   validated: boolean;
@@ -691,6 +771,37 @@ export interface RegisterRequest {
  * @maxLength 500
  */
 export type RejectReason = string;
+
+/**
+ * Days until the question returns. Null if it does not.
+ */
+export type RepetitionAnswerIntervalDays = number | null;
+
+export interface RepetitionAnswer {
+  feedback: Feedback;
+  /** Days until the question returns. Null if it does not. */
+  intervalDays: RepetitionAnswerIntervalDays;
+}
+
+export interface RepetitionBatch {
+  items: RepetitionQuestion[];
+}
+
+export interface RepetitionQuestion {
+  /** Whether the answer changed after the caller last answered the question. */
+  answerChanged: boolean;
+  question: QuestionPrompt;
+  quizId: string;
+  quizKind: QuizKind;
+  themeTitle: string;
+}
+
+export interface RepetitionSummary {
+  /** How many of those are due because their answer changed. */
+  changedCount: number;
+  /** Capped at 100. */
+  dueCount: number;
+}
 
 export type ReplyAuthor = Member | null;
 
@@ -792,6 +903,22 @@ export interface ReportedPostPage {
   /** Null on the last page. */
   nextCursor: ReportedPostPageNextCursor;
 }
+
+export interface RevisionNotice {
+  changedQuestions: ChangedQuestion[];
+  /** Newest first. */
+  revisions: NoticedRevision[];
+  themeCategory: ThemeCategory;
+  themeTitle: string;
+}
+
+export type RevisionStatus = (typeof RevisionStatus)[keyof typeof RevisionStatus];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const RevisionStatus = {
+  unread: 'unread',
+  read: 'read',
+} as const;
 
 export type Role = (typeof Role)[keyof typeof Role];
 
@@ -928,11 +1055,14 @@ export const SubscriptionState = {
   revoked: 'revoked',
 } as const;
 
+export type ThemeRevisionStatus = RevisionStatus | null;
+
 export interface Theme {
   category: ThemeCategory;
   id: string;
   isCurrentWeek: boolean;
   quizzes: Quiz[];
+  revisionStatus: ThemeRevisionStatus;
   title: string;
   weekStart: string;
 }
@@ -954,6 +1084,12 @@ export interface ThemePage {
   items: Theme[];
   /** Null on the last page. */
   nextCursor: ThemePageNextCursor;
+}
+
+export interface ThemeQuestionStatistics {
+  /** The current version of both quizzes, in the author's order. Empty before publication. */
+  questions: QuestionStatistics[];
+  themeTitle: string;
 }
 
 export type ThreadAuthor = Member | null;

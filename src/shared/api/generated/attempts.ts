@@ -4,6 +4,7 @@ import type {
   AttemptAnswer,
   QuizStatistics,
   StartAttemptRequest,
+  ThemeQuestionStatistics,
 } from './api.schemas';
 
 import { sendRequest } from '../client';
@@ -34,7 +35,7 @@ export const getAttempt = (id: string, options?: SecondParameter<typeof sendRequ
   return sendRequest<Attempt>({ url: `/attempts/${id}`, method: 'GET' }, options);
 };
 /**
- * The first answer is final: repeating it returns the same feedback, and a different answer fails
+ * The first answer is final: repeating it returns the same grade, and a different answer fails
 with `answer_conflict`.
  * @summary Answer one question.
  */
@@ -71,8 +72,23 @@ export const getQuizStatistics = (
 ) => {
   return sendRequest<QuizStatistics>({ url: `/quizzes/${id}/stats`, method: 'GET' }, options);
 };
+/**
+ * @summary Get first-attempt statistics for each question of a theme, withdrawn or not.
+ */
+export const getQuestionStatistics = (
+  id: string,
+  options?: SecondParameter<typeof sendRequest<ThemeQuestionStatistics>>,
+) => {
+  return sendRequest<ThemeQuestionStatistics>(
+    { url: `/staff/themes/${id}/question-statistics`, method: 'GET' },
+    options,
+  );
+};
 export type StartAttemptResult = NonNullable<Awaited<ReturnType<typeof startAttempt>>>;
 export type GetAttemptResult = NonNullable<Awaited<ReturnType<typeof getAttempt>>>;
 export type SubmitAnswerResult = NonNullable<Awaited<ReturnType<typeof submitAnswer>>>;
 export type FinishAttemptResult = NonNullable<Awaited<ReturnType<typeof finishAttempt>>>;
 export type GetQuizStatisticsResult = NonNullable<Awaited<ReturnType<typeof getQuizStatistics>>>;
+export type GetQuestionStatisticsResult = NonNullable<
+  Awaited<ReturnType<typeof getQuestionStatistics>>
+>;

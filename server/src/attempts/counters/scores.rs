@@ -1,9 +1,9 @@
-//! Maintains `score_counts`, so that no request has to scan learners' results.
+//! `score_counts`: learners per best score.
 
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::record::AttemptResult;
+use crate::attempts::record::AttemptResult;
 
 struct CountDelta {
     quiz_id: Uuid,
@@ -12,7 +12,7 @@ struct CountDelta {
 }
 
 /// Moves a learner from their previous best score to `result`'s, if it is better.
-pub(super) async fn count_best_score(
+pub async fn count_best_score(
     transaction: &mut PgConnection,
     quiz_id: Uuid,
     result: &AttemptResult,
@@ -26,10 +26,6 @@ pub(super) async fn count_best_score(
     apply_deltas(transaction, &deltas).await
 }
 
-/// Adds a user's results to the peer statistics (`delta` 1) or removes them (`delta` -1).
-///
-/// Call it when an account becomes or stops being a learner, deletion included, while holding the
-/// lock on its `users` row.
 pub async fn adjust_user_counts(
     transaction: &mut PgConnection,
     user_id: Uuid,
@@ -43,14 +39,7 @@ pub async fn adjust_user_counts(
     apply_deltas(transaction, &deltas).await
 }
 
-/// Corrects counters that differ from a recount. The difference comes from one snapshot and is
-/// added, not assigned, so attempts that finish meanwhile stay counted.
-pub async fn reconcile_counters(pool: &PgPool) -> sqlx::Result<()> {
-    let mut transaction = pool.begin().await?;
-    // Two overlapping runs would each add the same difference.
-    sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtextextended('reconcile_counters', 0))")
-        .execute(&mut *transaction)
-        .await?;
+pub async fn reconcile_counts(transaction: &mut PgConnection) -> sqlx::Result<()> {
     let deltas = sqlx::query_as!(
         CountDelta,
         r#"SELECT quiz_id AS "quiz_id!", score AS "score!", sum(delta)::integer AS "delta!"
@@ -69,15 +58,14 @@ pub async fn reconcile_counters(pool: &PgPool) -> sqlx::Result<()> {
 
     if !deltas.is_empty() {
         tracing::warn!(row_count = deltas.len(), "correcting score_counts");
-        apply_deltas(&mut transaction, &deltas).await?;
+        apply_deltas(transaction, &deltas).await?;
     }
-    transaction.commit().await
+    Ok(())
 }
 
 async fn apply_deltas(transaction: &mut PgConnection, deltas: &[CountDelta]) -> sqlx::Result<()> {
     let (quiz_ids, scores, amounts): (Vec<Uuid>, Vec<i32>, Vec<i32>) =
         deltas.iter().map(|row| (row.quiz_id, row.score, row.delta)).collect();
-    // Lock score_counts rows in ascending key order to prevent deadlocks.
     sqlx::query!(
         "INSERT INTO score_counts (quiz_id, score, learner_count)
          SELECT * FROM unnest($1::uuid[], $2::integer[], $3::integer[]) ORDER BY 1, 2

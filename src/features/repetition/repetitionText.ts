@@ -1,0 +1,14 @@
+import type { RepetitionSummary } from '../../shared/api/generated/api.schemas';
+import { i18n } from '../../shared/i18n';
+import { formatBadgeCount } from '../messages/messageText';
+
+export function describeDueQuestions({ dueCount, changedCount }: RepetitionSummary): string {
+  const due = i18n.t('repetition.dueCount', { count: dueCount, total: formatBadgeCount(dueCount) });
+  return changedCount > 0 ? i18n.t('repetition.withChanges', { due, count: changedCount }) : due;
+}
+
+export function describeInterval(intervalDays: number | null): string {
+  return intervalDays === null
+    ? i18n.t('repetition.learned')
+    : i18n.t('repetition.returns', { count: intervalDays });
+}
