@@ -10,3 +10,14 @@ export const buildAccount = (overrides = {}) => ({
   access: 'full',
   ...overrides,
 });
+
+export const buildSubmission = (overrides = {}) => ({
+  id: 'submission-1',
+  userId: '00000000-0000-4000-8000-000000000002',
+  displayName: 'Idris B.',
+  profession: 'student',
+  submissionNumber: 1,
+  submittedAt: '2027-01-04T09:00:00Z',
+  previousRejection: null,
+  ...overrides,
+});

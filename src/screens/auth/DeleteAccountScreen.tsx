@@ -3,11 +3,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAccount } from '../../features/account/accountQuery';
 import { useAccountDeletionMutation } from '../../features/auth/accountMutations';
 import { useFormSubmission } from '../../features/auth/useFormSubmission';
+import { useSubscriptionQuery } from '../../features/subscription/subscriptionQueries';
+import { getManageUrl } from '../../features/subscription/subscriptionRules';
 import { openLink } from '../../shared/navigation/openLink';
 import { ConfirmDialog } from '../../shared/ui/ConfirmDialog';
 import { Divider } from '../../shared/ui/Divider';
@@ -16,14 +18,10 @@ import { Notice } from '../../shared/ui/Notice';
 import { CurrentPasswordField } from '../../widgets/auth/CredentialFields';
 import { FormScreen } from '../../widgets/auth/FormScreen';
 
-const STORE_SUBSCRIPTIONS_URL = Platform.select({
-  android: 'https://play.google.com/store/account/subscriptions',
-  default: 'https://apps.apple.com/account/subscriptions',
-});
-
 export const DeleteAccountScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { email } = useAccount();
+  const { data: subscription } = useSubscriptionQuery();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const form = useForm({ defaultValues: { password: '' } });
   const submission = useFormSubmission(form, useAccountDeletionMutation(), {
@@ -52,10 +50,14 @@ export const DeleteAccountScreen = (): ReactElement => {
         tone="warning"
         title={t('auth.deletion.billingTitle')}
         message={t('auth.deletion.billingMessage')}
-        action={{
-          label: t('auth.deletion.manageSubscriptions'),
-          onPress: () => openLink(STORE_SUBSCRIPTIONS_URL),
-        }}
+        action={
+          subscription
+            ? {
+                label: t('auth.deletion.manageSubscription'),
+                onPress: () => openLink(getManageUrl(subscription)),
+              }
+            : undefined
+        }
       />
       <CurrentPasswordField
         control={form.control}

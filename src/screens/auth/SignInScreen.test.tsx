@@ -1,14 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { apiMock, buildErrorBody } from '../../../test/apiMock';
+import { submitForm } from '../../../test/formActions';
 import { renderScreen } from '../../../test/renderScreen';
 import { SignInScreen } from './SignInScreen';
 
 async function submitCredentials(email) {
   await renderScreen(SignInScreen);
-  await userEvent.paste(screen.getByLabelText('Email'), email);
-  await userEvent.paste(screen.getByLabelText('Password'), 'a long password');
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await submitForm({ Email: email, Password: 'a long password' }, 'Sign in');
 }
 
 it('shows a field error for a malformed email address', async () => {

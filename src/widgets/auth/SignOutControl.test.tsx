@@ -1,0 +1,45 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from '../../../test/formActions';
+import { renderScreen } from '../../../test/renderScreen';
+import { answersQueued } from '../../features/attempts/answerQueueSlice';
+import { SignOutControl } from './SignOutControl';
+
+const SignOutRow = () => <SignOutControl appearance="row" />;
+
+async function signOutWithUnsentAnswer() {
+  const { session, store } = await renderScreen(SignOutRow);
+  act(() => {
+    store.dispatch(
+      answersQueued({
+        id: 'attempt-1',
+        answers: [{ questionId: 'question-1', optionIds: ['option-1'] }],
+      }),
+    );
+  });
+  await pressButton('Sign out');
+  return session;
+}
+
+it('signs out at once when every answer is sent', async () => {
+  const { session } = await renderScreen(SignOutRow);
+
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(session.getTokens()).toBeNull());
+});
+
+it('warns first when an answer is unsent', async () => {
+  const session = await signOutWithUnsentAnswer();
+
+  expect(screen.getByText('Some answers aren’t sent yet')).toBeOnTheScreen();
+  expect(session.getTokens()).not.toBeNull();
+});
+
+it('signs out once the warning is confirmed', async () => {
+  const session = await signOutWithUnsentAnswer();
+
+  await pressButton('Sign out anyway');
+
+  await waitFor(() => expect(session.getTokens()).toBeNull());
+});
