@@ -2,6 +2,8 @@
 
 use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
+use serde::Serialize;
+use serde_json::json;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -35,7 +37,7 @@ pub struct QuizContent {
     pub approval: Approval,
 }
 
-#[derive(Clone)]
+#[derive(Clone, Serialize)]
 pub struct QuestionContent {
     pub question_key: Uuid,
     pub stem: String,
@@ -45,7 +47,7 @@ pub struct QuestionContent {
     pub options: Vec<OptionContent>,
 }
 
-#[derive(Clone)]
+#[derive(Clone, Serialize)]
 pub struct OptionContent {
     pub option_key: Uuid,
     pub text: String,
@@ -140,47 +142,38 @@ async fn insert_quiz_version(
     .execute(&mut *transaction)
     .await?;
 
-    for (position, question) in (0..).zip(&quiz.questions) {
-        insert_question(transaction, version_id, position, question).await?;
-    }
-    Ok(())
+    insert_questions(transaction, version_id, &quiz.questions).await
 }
 
-async fn insert_question(
+async fn insert_questions(
     transaction: &mut PgConnection,
     quiz_version_id: Uuid,
-    position: i32,
-    question: &QuestionContent,
+    questions: &[QuestionContent],
 ) -> sqlx::Result<()> {
-    let question_id = sqlx::query_scalar!(
-        "INSERT INTO questions
-             (quiz_version_id, question_key, position, stem, multiple, explanation, points)
-         VALUES ($1, $2, $3, $4, $5, $6, $7)
-         RETURNING id",
+    sqlx::query!(
+        "WITH question_rows AS (
+             SELECT * FROM ROWS FROM (
+                 jsonb_to_recordset($2) AS (question_key uuid, stem text, multiple boolean,
+                                            explanation text, points integer, options jsonb)
+             ) WITH ORDINALITY
+         ), new_questions AS (
+             INSERT INTO questions
+                 (quiz_version_id, question_key, position, stem, multiple, explanation, points)
+             SELECT $1, question_key, ordinality - 1, stem, multiple, explanation, points
+             FROM question_rows
+             RETURNING id, question_key
+         )
+         INSERT INTO options (question_id, option_key, position, text, correct)
+         SELECT new_questions.id, option_key, option_rows.ordinality - 1, text, correct
+         FROM new_questions JOIN question_rows USING (question_key),
+              ROWS FROM (
+                  jsonb_to_recordset(options) AS (option_key uuid, text text, correct boolean)
+              ) WITH ORDINALITY AS option_rows",
         quiz_version_id,
-        question.question_key,
-        position,
-        question.stem,
-        question.multiple,
-        question.explanation,
-        question.points,
+        json!(questions),
     )
-    .fetch_one(&mut *transaction)
+    .execute(transaction)
     .await?;
-
-    for (position, option) in (0_i32..).zip(&question.options) {
-        sqlx::query!(
-            "INSERT INTO options (question_id, option_key, position, text, correct)
-             VALUES ($1, $2, $3, $4, $5)",
-            question_id,
-            option.option_key,
-            position,
-            option.text,
-            option.correct,
-        )
-        .execute(&mut *transaction)
-        .await?;
-    }
     Ok(())
 }
 
@@ -209,18 +202,15 @@ async fn replace_sheet(
     sqlx::query!("DELETE FROM bib_entries WHERE theme_id = $1", theme_id)
         .execute(&mut *transaction)
         .await?;
-    for (position, entry) in (0_i32..).zip(&sheet.bibliography) {
-        sqlx::query!(
-            "INSERT INTO bib_entries (theme_id, position, citation, source_label, url)
-             VALUES ($1, $2, $3, $4, $5)",
-            theme_id,
-            position,
-            entry.citation,
-            entry.source_label,
-            entry.url,
-        )
-        .execute(&mut *transaction)
-        .await?;
-    }
+    sqlx::query!(
+        r#"INSERT INTO bib_entries (theme_id, position, citation, source_label, url)
+           SELECT $1, ordinality - 1, citation, "sourceLabel", url
+           FROM ROWS FROM (jsonb_to_recordset($2) AS (citation text, "sourceLabel" text, url text))
+                WITH ORDINALITY"#,
+        theme_id,
+        json!(sheet.bibliography),
+    )
+    .execute(transaction)
+    .await?;
     Ok(())
 }

@@ -1,8 +1,7 @@
 use serde::Serialize;
 use utoipa::ToSchema;
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema, thiserror::Error)]
-#[serde(rename_all = "camelCase")]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, thiserror::Error)]
 #[error("question import failed at line {line_number}: {cause:?}")]
 pub struct ImportError {
     /// One-based line number in the pasted text, counting blank lines.
@@ -47,4 +46,10 @@ pub enum ImportErrorCause {
     AmbiguousOption,
     /// The line belongs to either the previous question or the next stem.
     AmbiguousStemStart,
+    /// The question that starts on the line has a stem over the length limit.
+    StemTooLong,
+    /// The question that starts on the line has an option over the length limit.
+    OptionTooLong,
+    /// The question that starts on the line has an explanation over the length limit.
+    ExplanationTooLong,
 }

@@ -4,10 +4,10 @@ use std::ops::RangeInclusive;
 
 use super::labels::{FieldName, get_letter_index, parse_field_label, parse_option_label};
 use super::lines::{Line, collapse_whitespace, join_lines, split_before, trim_blank_lines};
-use super::{ImportError, ImportErrorCause};
+use super::{ImportError, ImportErrorCause, MAX_POINTS};
 
 const DEFAULT_POINTS: i32 = 1;
-const POINTS_RANGE: RangeInclusive<i32> = 1..=100;
+const POINTS_RANGE: RangeInclusive<i32> = 1..=MAX_POINTS;
 
 pub(super) struct Fields {
     /// Empty when there is no `ANSWER` field.

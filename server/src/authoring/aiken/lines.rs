@@ -50,8 +50,18 @@ impl Line {
     }
 }
 
+fn normalize_text(text: &str) -> String {
+    text.replace(INVISIBLE_CHARACTERS, "").replace("\r\n", "\n")
+}
+
+/// Returns the line of `text` that an [`ImportError`] names.
+pub fn find_line(text: &str, line_number: usize) -> String {
+    let text = normalize_text(text);
+    text.split(LINE_TERMINATORS).nth(line_number - 1).unwrap_or_default().trim().to_owned()
+}
+
 pub(super) fn read_lines(text: &str) -> Result<Vec<Line>, ImportError> {
-    let text = text.replace(INVISIBLE_CHARACTERS, "").replace("\r\n", "\n");
+    let text = normalize_text(text);
     let mut line_texts: Vec<&str> = text.split(LINE_TERMINATORS).map(str::trim).collect();
     strip_mail_quoting(&mut line_texts);
 
@@ -137,6 +147,6 @@ pub(super) fn join_lines(first_text: &str, following_lines: &[Line]) -> String {
     texts.join("\n").trim().to_owned()
 }
 
-pub(super) fn collapse_whitespace(text: &str) -> String {
+pub fn collapse_whitespace(text: &str) -> String {
     text.split_whitespace().collect::<Vec<_>>().join(" ")
 }

@@ -18,18 +18,17 @@ mod property_tests;
 #[cfg(test)]
 mod tests;
 
-use serde::Serialize;
-use utoipa::ToSchema;
-
 pub use error::{ImportError, ImportErrorCause};
 use labels::FieldName;
 use lines::{Line, split_before};
+pub(super) use lines::{collapse_whitespace, find_line};
 
-pub const MAX_QUESTION_COUNT: usize = 30;
-pub const MAX_OPTION_COUNT: usize = 10;
+use super::limits::{
+    MAX_EXPLANATION_LENGTH, MAX_OPTION_COUNT, MAX_OPTION_LENGTH, MAX_POINTS, MAX_QUESTION_COUNT,
+    MAX_STEM_LENGTH,
+};
 
-#[derive(Debug, Clone, PartialEq, Eq, Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
+#[derive(Debug, Clone, PartialEq, Eq)]
 pub struct ParsedQuestion {
     pub stem: String,
     /// Whether more than one option is correct.
@@ -40,8 +39,7 @@ pub struct ParsedQuestion {
     pub points: i32,
 }
 
-#[derive(Debug, Clone, PartialEq, Eq, Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
+#[derive(Debug, Clone, PartialEq, Eq)]
 pub struct ParsedOption {
     pub text: String,
     pub correct: bool,
@@ -79,7 +77,9 @@ pub fn parse_questions(text: &str) -> Result<Vec<ParsedQuestion>, ImportError> {
             return Err(first_option.to_error(ImportErrorCause::MissingAnswer));
         }
 
-        questions.push(build_question(stem, option_texts, fields));
+        let question = build_question(stem, option_texts, fields);
+        check_text_lengths(&question).map_err(|cause| first_line.to_error(cause))?;
+        questions.push(question);
         (stem_lines, remainder) = (next_stem_lines, next_remainder);
     }
     Ok(questions)
@@ -99,6 +99,20 @@ fn split_before_next_options(lines: &[Line]) -> (&[Line], &[Line]) {
         }
     }
     (before, after)
+}
+
+fn check_text_lengths(question: &ParsedQuestion) -> Result<(), ImportErrorCause> {
+    let exceeds_length = |text: &str, max_length| text.chars().count() > max_length;
+    if exceeds_length(&question.stem, MAX_STEM_LENGTH) {
+        Err(ImportErrorCause::StemTooLong)
+    } else if question.options.iter().any(|option| exceeds_length(&option.text, MAX_OPTION_LENGTH))
+    {
+        Err(ImportErrorCause::OptionTooLong)
+    } else if exceeds_length(&question.explanation, MAX_EXPLANATION_LENGTH) {
+        Err(ImportErrorCause::ExplanationTooLong)
+    } else {
+        Ok(())
+    }
 }
 
 fn build_question(

@@ -1,1 +1,10 @@
-
+mod access;
+mod approval;
+mod checklist;
+mod previews;
+mod publishing;
+mod revising;
+mod saving;
+mod support;
+mod themes;
+mod withdrawal;

@@ -52,6 +52,18 @@ export interface AnswerChange {
   currentAnswer: AnswerChangeCurrentAnswer;
 }
 
+export interface AnswerPreview {
+  feedback: Feedback;
+  runningScore: number;
+  scoreGain: number;
+}
+
+export interface AnswerPreviewRequest {
+  content: QuizDraft;
+  /** The selected option keys of each question up to the one to grade; none for a skipped one. */
+  selections: string[][];
+}
+
 export interface AnswerRequest {
   /** @minItems 1 */
   optionIds: string[];
@@ -111,6 +123,12 @@ export interface AttemptResult {
   validated: boolean;
 }
 
+/**
+ * @minLength 0
+ * @maxLength 500
+ */
+export type BibCitation = string;
+
 export type BibEntryUrl = string | null;
 
 export interface BibEntry {
@@ -118,6 +136,40 @@ export interface BibEntry {
   sourceLabel: string;
   url: BibEntryUrl;
 }
+
+export interface BibEntryDraft {
+  citation: BibCitation;
+  sourceLabel: BibSourceLabel;
+  /** Empty for an entry without a link. */
+  url: BibUrl;
+}
+
+/**
+ * @minLength 0
+ * @maxLength 100
+ */
+export type BibSourceLabel = string;
+
+/**
+ * @minLength 0
+ * @maxLength 1000
+ */
+export type BibUrl = string;
+
+export type CalendarWeekTheme = EditorTheme | null;
+
+export interface CalendarWeek {
+  theme: CalendarWeekTheme;
+  /** Weeks after the current one; negative for the past. */
+  weekOffset: number;
+  weekStart: string;
+}
+
+/**
+ * @minLength 5
+ * @maxLength 300
+ */
+export type ChangeNote = string;
 
 export type ChangedQuestionCurrentAnswer = CurrentAnswer | null;
 
@@ -131,6 +183,45 @@ export interface ChangedQuestion {
   id: string;
   quizKind: QuizKind;
 }
+
+/**
+ * Index of the question or bibliography entry; null if the problem concerns the whole part.
+ * @minimum 0
+ */
+export type ChecklistItemIndex = number | null;
+
+export interface ChecklistItem {
+  /**
+   * Index of the question or bibliography entry; null if the problem concerns the whole part.
+   * @minimum 0
+   */
+  index: ChecklistItemIndex;
+  part: DraftPart;
+  problem: ChecklistProblem;
+}
+
+export type ChecklistProblem = (typeof ChecklistProblem)[keyof typeof ChecklistProblem];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ChecklistProblem = {
+  not_approved: 'not_approved',
+  no_questions: 'no_questions',
+  missing_stem: 'missing_stem',
+  too_few_options: 'too_few_options',
+  empty_option: 'empty_option',
+  duplicate_options: 'duplicate_options',
+  no_correct_option: 'no_correct_option',
+  several_correct_options: 'several_correct_options',
+  missing_explanation: 'missing_explanation',
+  no_points: 'no_points',
+  missing_body: 'missing_body',
+  no_bibliography: 'no_bibliography',
+  missing_citation: 'missing_citation',
+  missing_source_label: 'missing_source_label',
+  invalid_url: 'invalid_url',
+  select_all_rewarded: 'select_all_rewarded',
+  options_differ_by_case: 'options_differ_by_case',
+} as const;
 
 export type ConversationLearnerName = string | null;
 
@@ -248,6 +339,11 @@ export const DevicePlatform = {
  */
 export type DeviceToken = string;
 
+export interface DiscardChangesRequest {
+  /** The `digest` of the theme draft that the trainer saw. */
+  digest: string;
+}
+
 export interface DiscussionTheme {
   category: ThemeCategory;
   id: string;
@@ -273,6 +369,88 @@ export interface DiscussionThemePage {
  * @maxLength 40
  */
 export type DisplayName = string;
+
+/**
+ * Null if the account is deleted or has no display name.
+ */
+export type DraftAttributionDisplayName = string | null;
+
+/**
+ * Who edited or approved a part, and when.
+ */
+export interface DraftAttribution {
+  /** Null if the account is deleted or has no display name. */
+  displayName: DraftAttributionDisplayName;
+  timestamp: string;
+}
+
+export interface DraftContents {
+  practical: QuizDraft;
+  sheet: SheetDraft;
+  synthesis: QuizDraft;
+}
+
+/**
+ * The limits that are not text lengths, for the editor's controls.
+ */
+export interface DraftLimits {
+  /** @minimum 0 */
+  maxBibEntryCount: number;
+  /** @minimum 0 */
+  maxOptionCount: number;
+  maxPoints: number;
+  /** @minimum 0 */
+  maxQuestionCount: number;
+}
+
+export type DraftPart = (typeof DraftPart)[keyof typeof DraftPart];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const DraftPart = {
+  synthesis: 'synthesis',
+  practical: 'practical',
+  sheet: 'sheet',
+} as const;
+
+export type DraftPartStateApproval = DraftAttribution | null;
+
+export type DraftPartStateLastEdit = DraftAttribution | null;
+
+export interface DraftPartState {
+  approval: DraftPartStateApproval;
+  /** Identifies the part's content. */
+  digest: string;
+  /** Whether the content is that of the current published version. */
+  isPublished: boolean;
+  lastEdit: DraftPartStateLastEdit;
+}
+
+export interface DraftPartStates {
+  practical: DraftPartState;
+  sheet: DraftPartState;
+  synthesis: DraftPartState;
+}
+
+export interface EditorTheme {
+  category: ThemeCategory;
+  id: string;
+  /** Whether the theme has been published and its week has started. Its week is then fixed. */
+  isReleased: boolean;
+  status: ThemeStatus;
+  title: string;
+  weekStart: string;
+}
+
+/**
+ * Null on the last page.
+ */
+export type EditorThemePageNextCursor = string | null;
+
+export interface EditorThemePage {
+  items: EditorTheme[];
+  /** Null on the last page. */
+  nextCursor: EditorThemePageNextCursor;
+}
 
 /**
  * @minLength 1
@@ -400,6 +578,32 @@ export interface HistoryPage {
   nextCursor: HistoryPageNextCursor;
 }
 
+export type ImportErrorCause = (typeof ImportErrorCause)[keyof typeof ImportErrorCause];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ImportErrorCause = {
+  no_questions: 'no_questions',
+  too_many_questions: 'too_many_questions',
+  missing_stem: 'missing_stem',
+  too_few_options: 'too_few_options',
+  too_many_options: 'too_many_options',
+  empty_option: 'empty_option',
+  option_out_of_sequence: 'option_out_of_sequence',
+  missing_answer: 'missing_answer',
+  invalid_answer: 'invalid_answer',
+  answer_out_of_range: 'answer_out_of_range',
+  invalid_points: 'invalid_points',
+  duplicate_field: 'duplicate_field',
+  unexpected_text: 'unexpected_text',
+  inconsistent_quoting: 'inconsistent_quoting',
+  ambiguous_title: 'ambiguous_title',
+  ambiguous_option: 'ambiguous_option',
+  ambiguous_stem_start: 'ambiguous_stem_start',
+  stem_too_long: 'stem_too_long',
+  option_too_long: 'option_too_long',
+  explanation_too_long: 'explanation_too_long',
+} as const;
+
 export interface LoginRequest {
   email: EmailAddress;
   password: CurrentPassword;
@@ -462,6 +666,13 @@ export interface OpenReportCount {
   count: number;
 }
 
+export interface OptionDraft {
+  correct: boolean;
+  /** Chosen when the option is created, and kept through every revision. */
+  optionKey: string;
+  text: OptionText;
+}
+
 export interface OptionPrompt {
   id: string;
   text: string;
@@ -474,6 +685,12 @@ export interface OptionStatistics {
   percentage: number;
   text: string;
 }
+
+/**
+ * @minLength 0
+ * @maxLength 300
+ */
+export type OptionText = string;
 
 export type Outcome = (typeof Outcome)[keyof typeof Outcome];
 
@@ -649,6 +866,58 @@ export interface PubSubMessage {
   data: string;
 }
 
+export interface PublishChecklist {
+  blockers: ChecklistItem[];
+  warnings: ChecklistItem[];
+}
+
+export type PublishThemeRequestChangeNote = ChangeNote | null;
+
+export interface PublishThemeRequest {
+  changeNote?: PublishThemeRequestChangeNote;
+  /** The `digest` of the theme draft that the trainer saw. */
+  digest: string;
+}
+
+export interface QuestionDraft {
+  explanation: QuestionExplanation;
+  multiple: boolean;
+  options: OptionDraft[];
+  points: number;
+  /** Chosen when the question is created, and kept through every revision. */
+  questionKey: string;
+  stem: QuestionStem;
+}
+
+/**
+ * @minLength 0
+ * @maxLength 2000
+ */
+export type QuestionExplanation = string;
+
+export type QuestionImportErrorProperty = QuestionImportError | null;
+
+export interface QuestionImport {
+  error: QuestionImportErrorProperty;
+  /** Empty if `error` is present. */
+  questions: QuestionDraft[];
+}
+
+export interface QuestionImportError {
+  cause: ImportErrorCause;
+  lineExcerpt: string;
+  /**
+   * One-based, counting blank lines.
+   * @minimum 0
+   */
+  lineNumber: number;
+}
+
+export interface QuestionImportRequest {
+  /** Not trimmed, because leading blank lines count in line numbers. */
+  text: string;
+}
+
 /**
  * What a learner sees before answering.
  */
@@ -679,6 +948,12 @@ export interface QuestionStatistics {
   successPercentage: QuestionStatisticsSuccessPercentage;
 }
 
+/**
+ * @minLength 0
+ * @maxLength 1000
+ */
+export type QuestionStem = string;
+
 export type QuizBestScore = number | null;
 
 /**
@@ -702,6 +977,10 @@ export interface Quiz {
   themeId: string;
   validated: boolean;
   version: number;
+}
+
+export interface QuizDraft {
+  questions: QuestionDraft[];
 }
 
 export type QuizKind = (typeof QuizKind)[keyof typeof QuizKind];
@@ -929,6 +1208,18 @@ export const Role = {
   verifier: 'verifier',
 } as const;
 
+export interface SaveQuizDraftRequest {
+  /** The quiz's `digest` when the trainer started this edit. */
+  baseDigest: string;
+  content: QuizDraft;
+}
+
+export interface SaveSheetDraftRequest {
+  /** The sheet's `digest` when the trainer started this edit. */
+  baseDigest: string;
+  content: SheetDraft;
+}
+
 /**
  * Omit it for a message about the quiz as a whole.
  */
@@ -949,6 +1240,12 @@ export interface SessionTokens {
   userId: string;
 }
 
+export interface SetApprovalRequest {
+  approved: boolean;
+  /** The `digest` of the part that the trainer saw. */
+  digest: string;
+}
+
 export type SheetAllOf = {
   bibliography: BibEntry[];
   /** Sanitised HTML. */
@@ -956,6 +1253,17 @@ export type SheetAllOf = {
 };
 
 export type Sheet = SheetSummary & SheetAllOf;
+
+export interface SheetDraft {
+  bibliography: BibEntryDraft[];
+  bodyMarkdown: SheetMarkdown;
+}
+
+/**
+ * @minLength 0
+ * @maxLength 20000
+ */
+export type SheetMarkdown = string;
 
 export type SheetMatchAllOf = {
   /** The body's best matching sentence. Empty if only the title matches. */
@@ -984,6 +1292,14 @@ export interface SheetPage {
   items: SheetSummary[];
   /** Null on the last page. */
   nextCursor: SheetPageNextCursor;
+}
+
+export interface SheetPreview {
+  bodyHtml: string;
+}
+
+export interface SheetPreviewRequest {
+  bodyMarkdown: SheetMarkdown;
 }
 
 /**
@@ -1075,6 +1391,25 @@ export const ThemeCategory = {
   drugNews: 'drugNews',
 } as const;
 
+export interface ThemeDetails {
+  category: ThemeCategory;
+  title: ThemeTitle;
+  /** A Monday. */
+  weekStart: string;
+}
+
+export interface ThemeDraft {
+  /** Whether there is something to publish and nothing blocks it. */
+  canPublish: boolean;
+  checklist: PublishChecklist;
+  contents: DraftContents;
+  /** Identifies `theme` and `contents` together. */
+  digest: string;
+  limits: DraftLimits;
+  states: DraftPartStates;
+  theme: EditorTheme;
+}
+
 /**
  * Null on the last page.
  */
@@ -1091,6 +1426,23 @@ export interface ThemeQuestionStatistics {
   questions: QuestionStatistics[];
   themeTitle: string;
 }
+
+export type ThemeStatus = (typeof ThemeStatus)[keyof typeof ThemeStatus];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ThemeStatus = {
+  draft: 'draft',
+  scheduled: 'scheduled',
+  published: 'published',
+  revising: 'revising',
+  withdrawn: 'withdrawn',
+} as const;
+
+/**
+ * @minLength 2
+ * @maxLength 80
+ */
+export type ThemeTitle = string;
 
 export type ThreadAuthor = Member | null;
 
@@ -1190,6 +1542,12 @@ export interface TrainerReplyRequest {
 
 export interface UpdateReplyRequest {
   body: ReplyBody;
+}
+
+export interface UpdateThemeRequest {
+  /** The details that the trainer started from. */
+  baseDetails: ThemeDetails;
+  details: ThemeDetails;
 }
 
 export interface UpdateThreadRequest {
@@ -1303,11 +1661,25 @@ export type ListSuspendedMembersParams = {
   cursor?: string;
 };
 
+export type ListEditorThemesParams = {
+  /**
+   * `nextCursor` of the previous page. Omit it for the first page.
+   */
+  cursor?: string;
+};
+
 export type ListPendingSubmissionsParams = {
   /**
    * `nextCursor` of the previous page. Omit it for the first page.
    */
   cursor?: string;
+};
+
+export type ListWeeksParams = {
+  /**
+   * Any day of the month.
+   */
+  month: string;
 };
 
 export type ListThemesParams = {
