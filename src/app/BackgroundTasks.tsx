@@ -1,5 +1,6 @@
 import { useAccessDenialHandler } from '../features/account/useAccessDenialHandler';
 import { useAnswerQueueSync } from '../features/attempts/useAnswerQueueSync';
+import { useEditorAutosave } from '../features/editor/useEditorAutosave';
 import { useLiveMessages } from '../features/messages/useLiveMessages';
 import { useDeviceRegistration } from '../features/notifications/useDeviceRegistration';
 import { useSheetSync } from '../features/sheets/useSheetSync';
@@ -13,5 +14,6 @@ export const BackgroundTasks = (): null => {
   useDeviceRegistration();
   useReceiptSync();
   useSheetSync();
+  useEditorAutosave();
   return null;
 };

@@ -12,6 +12,7 @@ import { DeleteAccountLink } from '../../widgets/auth/DeleteAccountLink';
 import { ProfileRow } from '../../widgets/auth/ProfileRow';
 import { SignOutControl } from '../../widgets/auth/SignOutControl';
 import { BlockedMembersRow } from '../../widgets/discussions/BlockedMembersRow';
+import { ContentRow } from '../../widgets/editor/ContentRow';
 import { InboxRow } from '../../widgets/messages/InboxRow';
 import { MessagesRow } from '../../widgets/messages/MessagesRow';
 import { ReportsRow } from '../../widgets/moderation/ReportsRow';
@@ -42,6 +43,7 @@ export const AccountScreen = (): ReactElement => {
         {role === 'trainer' && (
           <RowGroup>
             <InboxRow />
+            <ContentRow />
             <ReportsRow />
           </RowGroup>
         )}
