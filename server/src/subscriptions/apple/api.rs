@@ -45,7 +45,7 @@ pub struct StatusApi {
 impl StatusApi {
     pub fn new(config: &AppleConfig, base_url: &Url, client: Client) -> anyhow::Result<Self> {
         let pem = fs::read(&config.apple_key_file).context("cannot read APPLE_KEY_FILE")?;
-        Ok(Self {
+        let api = Self {
             client,
             base_url: base_url.clone(),
             key: EncodingKey::from_ec_pem(&pem).context("APPLE_KEY_FILE is not a PKCS#8 EC key")?,
@@ -53,7 +53,10 @@ impl StatusApi {
             issuer_id: config.apple_issuer_id.clone(),
             bundle_id: config.apple_bundle_id.clone(),
             rate_limited_until_ms: AtomicI64::new(0),
-        })
+        };
+        // jsonwebtoken checks the curve only when it signs.
+        api.sign_token().context("APPLE_KEY_FILE is not a P-256 key")?;
+        Ok(api)
     }
 
     pub async fn fetch_status(
