@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { hasErrorCode } from '../../shared/api/ApiError';
 import { subscribeToApiErrors } from '../../shared/api/client';
-import { SUBSCRIPTION_QUERY_KEY } from '../subscription/subscriptionQueries';
+import { markAccountLapsed, SUBSCRIPTION_QUERY_KEY } from '../subscription/subscriptionQueries';
 import { accountQuery, useAccount } from './accountQuery';
 
 /**
@@ -20,17 +20,11 @@ export function useAccessDenialHandler(): void {
     () =>
       subscribeToApiErrors((error) => {
         if (hasErrorCode(error, 'subscription_required')) {
-          // The Paywall would close at once if the cached account still had full access.
-          queryClient.setQueryData(accountQuery.queryKey, (account) =>
-            account?.access === 'full' ? { ...account, access: 'lapsed' as const } : account,
-          );
+          markAccountLapsed(queryClient);
           queryClient.invalidateQueries({ queryKey: SUBSCRIPTION_QUERY_KEY });
           // `merge` keeps the destination of a Paywall that is already open.
           navigation.navigate('Paywall', undefined, { merge: true });
-        }
-        if (
-          hasErrorCode(error, 'verification_required', 'subscription_required', 'role_required')
-        ) {
+        } else if (hasErrorCode(error, 'verification_required', 'role_required')) {
           queryClient.invalidateQueries({ queryKey: accountQuery.queryKey, exact: true });
         }
       }),

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode, isTransientError } from '../../shared/api/ApiError';
+import { getAccount } from '../../shared/api/generated/accounts';
 import type { ReceiptOutcome, StoreReceipt } from '../../shared/api/generated/api.schemas';
 import { verifyReceipt } from '../../shared/api/generated/subscriptions';
 import { i18n } from '../../shared/i18n';
@@ -22,8 +23,11 @@ export async function submitReceipt(
     return outcome;
   }
 
+  const account = await getAccount();
+  // Closing the store's sheet starts a refetch, whose response can predate the verification.
+  await queryClient.cancelQueries({ queryKey, exact: true });
+  queryClient.setQueryData(queryKey, account);
   queryClient.invalidateQueries({ queryKey: SUBSCRIPTION_QUERY_KEY });
-  await queryClient.refetchQueries({ queryKey, exact: true }, { throwOnError: true });
   if (outcome === 'entitled' && wasLocked) {
     showToast(i18n.t('subscription.activated'));
   }

@@ -1,9 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Subscription } from '../../shared/api/generated/api.schemas';
 import { getCurrentSubscription } from '../../shared/api/generated/subscriptions';
 import { MAX_PERSIST_DAYS } from '../../shared/api/queries';
 import type { Billing, StorePlan } from '../../shared/services/Billing';
+import { accountQuery } from '../account/accountQuery';
+import { hasEnded } from './subscriptionRules';
 
 export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
 
@@ -11,11 +13,27 @@ export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
 export function useSubscriptionQuery(): UseQueryResult<Subscription | null> {
   return useQuery({
     queryKey: SUBSCRIPTION_QUERY_KEY,
-    queryFn: async () => (await getCurrentSubscription()).subscription,
+    queryFn: async ({ client }) => {
+      const { subscription } = await getCurrentSubscription();
+      if (subscription && hasEnded(subscription)) {
+        markAccountLapsed(client);
+      }
+      return subscription;
+    },
     // The learner changes the subscription in the store's own app.
     refetchOnWindowFocus: 'always',
     meta: { persistDays: MAX_PERSIST_DAYS },
   });
+}
+
+/** Corrects a cached account that still has full access, for which the Paywall closes at once. */
+export function markAccountLapsed(queryClient: QueryClient): void {
+  const { queryKey } = accountQuery;
+  const account = queryClient.getQueryData(queryKey);
+  if (account?.access === 'full') {
+    queryClient.setQueryData(queryKey, { ...account, access: 'lapsed' });
+    queryClient.invalidateQueries({ queryKey, exact: true });
+  }
 }
 
 /** The store's plans, yearly first. */

@@ -14,6 +14,10 @@ export function getSubscriptionStatus({ state, autoRenews }: Subscription): Subs
   return autoRenews ? 'renewing' : 'ending';
 }
 
+export function hasEnded({ state }: Subscription): boolean {
+  return state === 'expired' || state === 'revoked';
+}
+
 /** The page of the store that bills the subscription, whichever phone opens it. */
 export function getManageUrl({ store, productId }: Subscription): string {
   if (store === 'apple') {

@@ -22,8 +22,9 @@ export function useUnconfirmedPurchaseQuery(): UseQueryResult<boolean> {
   return useQuery({
     queryKey: UNCONFIRMED_PURCHASE_QUERY_KEY,
     queryFn: billing ? () => submitUnfinishedReceipts(billing, queryClient) : skipToken,
-    refetchOnReconnect: 'always',
-    refetchOnWindowFocus: 'always',
+    // Without data, `refetch` would join the run in progress and miss a newer purchase.
+    initialData: false,
+    staleTime: 0,
     refetchInterval: ({ state }) => (state.data ? RETRY_INTERVAL_MS : false),
   });
 }

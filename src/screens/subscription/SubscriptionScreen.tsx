@@ -37,7 +37,7 @@ export const SubscriptionScreen = ({ navigation }: ScreenProps<'Subscription'>):
               title={t('subscription.summary.none')}
               message={t('subscription.details.noneMessage')}
               action={{
-                label: t('subscription.details.seePlans'),
+                label: t('common.seePlans'),
                 onPress: () => navigation.navigate('Paywall'),
               }}
             />

@@ -46,5 +46,5 @@ export const PlanPicker = ({ plans, purchase }: PlanPickerProps): ReactElement =
 };
 
 const styles = StyleSheet.create({
-  plans: { gap: 8, paddingVertical: 4 },
+  plans: { gap: 8, paddingBottom: 4 },
 });

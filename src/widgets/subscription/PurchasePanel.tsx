@@ -33,7 +33,7 @@ export const PurchasePanel = ({ billing }: { billing: Billing }): ReactElement =
     );
   }
   if (purchase.data === 'pending') {
-    // The store sends no event when a pending purchase is declined, so the plans stay reachable.
+    // The App Store sends no event when a pending purchase is declined, so the plans stay reachable.
     return (
       <PaywallMessage
         icon={Hourglass}

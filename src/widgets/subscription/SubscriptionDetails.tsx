@@ -3,7 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getManageUrl } from '../../features/subscription/subscriptionRules';
+import { getManageUrl, hasEnded } from '../../features/subscription/subscriptionRules';
 import type { Subscription } from '../../shared/api/generated/api.schemas';
 import { openLink } from '../../shared/navigation/openLink';
 import { Button } from '../../shared/ui/Button';
@@ -26,7 +26,6 @@ export const SubscriptionDetails = ({
 }: SubscriptionDetailsProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasEnded = subscription.state === 'expired' || subscription.state === 'revoked';
 
   return (
     <>
@@ -48,11 +47,8 @@ export const SubscriptionDetails = ({
           label={t('subscription.details.manage')}
           onPress={() => openLink(getManageUrl(subscription))}
         />
-        {hasEnded && (
-          <Button
-            label={t('subscription.details.seePlans')}
-            onPress={() => navigation.navigate('Paywall')}
-          />
+        {hasEnded(subscription) && (
+          <Button label={t('common.seePlans')} onPress={() => navigation.navigate('Paywall')} />
         )}
       </Footer>
     </>
