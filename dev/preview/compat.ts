@@ -1,6 +1,6 @@
 /** Defines the React Native APIs that react-native-web lacks. Import it before the app. */
 
-import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, InteractionManager, TextInput } from 'react-native';
 
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
@@ -12,3 +12,6 @@ BackHandler.addEventListener = () => ({ remove: () => {} });
 // Like react-native-web's announceForAccessibility, these have no browser equivalent.
 AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
 AccessibilityInfo.sendAccessibilityEvent = () => {};
+
+// Without a deadline, react-native-web renders list batches only when the browser is idle.
+InteractionManager.setDeadline(100);

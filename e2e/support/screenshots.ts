@@ -3,8 +3,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from './test';
 
 const VIEWPORTS = [
-  { width: 320, height: 568 },
   { width: 390, height: 844 },
+  { width: 320, height: 568 },
 ];
 const ANIMATION_TIMEOUT_MS = 550;
 
@@ -36,5 +36,6 @@ export async function captureScreen(page, name) {
       });
     }
   }
+  await page.setViewportSize(VIEWPORTS[0]);
   expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
 }
