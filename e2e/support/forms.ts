@@ -1,0 +1,2 @@
+export const fillField = (page, name, text) =>
+  page.getByRole('textbox', { name, exact: true }).fill(text);
