@@ -82,7 +82,9 @@ CREATE TABLE repetition_items (
 -- since the user last answered it is due immediately, at an interval of 0 days. Deriving that here
 -- means that a publication writes no row per learner and that a reverted change needs no undoing.
 CREATE VIEW repetition_queue AS
-SELECT user_id, quiz_id, kind AS quiz_kind, title AS theme_title, questions.id AS question_id,
+SELECT user_id, quiz_id, kind AS quiz_kind, title AS theme_title,
+       (SELECT id FROM questions WHERE quiz_version_id = current_version_id
+            AND question_key = answered.question_key) AS question_id,
        CASE WHEN outdated.question_id IS NULL THEN interval_days ELSE 0 END AS interval_days,
        CASE WHEN outdated.question_id IS NULL THEN due_at ELSE '-infinity' END AS due_at
 FROM (
@@ -101,5 +103,4 @@ FROM (
 LEFT JOIN outdated_questions outdated ON outdated.question_id = answered.question_id
 JOIN quizzes ON quizzes.id = quiz_id
 JOIN visible_themes ON visible_themes.id = theme_id
-JOIN questions ON questions.quiz_version_id = current_version_id
-    AND questions.question_key = answered.question_key;
+WHERE outdated.question_id IS NULL OR outdated.current_question_id IS NOT NULL;

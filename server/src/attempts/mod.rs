@@ -1,4 +1,4 @@
-//! Taking a quiz: start, answer, finish, and the comparison with peers.
+//! Taking a quiz: start, answer, finish, and the statistics that attempts yield.
 
 pub mod annotations;
 pub mod answer;

@@ -104,6 +104,7 @@ pub async fn load_attempt_for_question(
     fetch_attempt(connection, user_id, attempt_id, Some(question_id)).await
 }
 
+/// Without `annotated_question_id`, loads every question's annotation once there is an answer.
 async fn fetch_attempt(
     connection: &mut PgConnection,
     user_id: Uuid,

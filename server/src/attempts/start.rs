@@ -6,8 +6,8 @@ use uuid::Uuid;
 
 use super::{expiry::calculate_idle_cutoff, record::load_attempt, view::Attempt};
 use crate::{
-    auth::access::ActiveSubscriber,
-    error::{ApiError, ApiResult},
+    auth::{access::ActiveSubscriber, sessions::create_deleted_account_error},
+    error::{ApiError, ApiResult, ConstraintResult},
     http::extract::ValidJson,
     state::AppState,
 };
@@ -56,7 +56,8 @@ pub async fn start_attempt(
         request.quiz_id,
     )
     .fetch_optional(&mut *connection)
-    .await?
+    .await
+    .map_violation("attempts_user_id_fkey", create_deleted_account_error())?
     .ok_or_else(|| ApiError::not_found("quiz_id", request.quiz_id))?;
 
     Ok(Json(load_attempt(&mut connection, user.id, attempt_id).await?.into()))

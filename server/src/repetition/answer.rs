@@ -90,7 +90,8 @@ async fn lock_queue_entry(
                   queue.interval_days, option_ids AS "option_ids?"
            FROM repetition_queue queue
            LEFT JOIN repetition_items USING (user_id, quiz_id, question_id)
-           WHERE user_id = $1 AND question_id = $2"#,
+           WHERE user_id = $1 AND question_id = $2
+             AND quiz_id = (SELECT quiz_id FROM published_questions WHERE id = $2)"#,
         user_id,
         question_id,
     )

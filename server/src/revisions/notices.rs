@@ -9,9 +9,9 @@ use uuid::Uuid;
 
 use super::changes::{ChangedQuestion, load_changed_questions};
 use crate::{
-    auth::access::ApprovedUser,
+    auth::{access::ApprovedUser, sessions::create_deleted_account_error},
     content::model::ThemeCategory,
-    error::{ApiError, ApiResult},
+    error::{ApiError, ApiResult, ConstraintResult},
     http::extract::Path,
     state::AppState,
 };
@@ -107,7 +107,8 @@ pub async fn mark_revision_read(
         revision.published_at,
     )
     .execute(&state.pool)
-    .await?;
+    .await
+    .map_violation("revision_reads_user_id_fkey", create_deleted_account_error())?;
     Ok(StatusCode::NO_CONTENT)
 }
 
