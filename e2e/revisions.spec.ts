@@ -1,10 +1,11 @@
 import { launchApp, launchWithAccount } from './support/accounts';
-import { getText, pressButton, scrollToElement } from './support/actions';
+import { getText, pressButton } from './support/actions';
 import { answerQuestion, openQuiz, readQuestion } from './support/quiz';
 import {
   CHANGE_NOTE,
   createOneQuestionTheme,
   getRevisionRow,
+  listOnlyTheme,
   reviseDose,
   setUpRevisedDose,
 } from './support/revisions';
@@ -15,9 +16,9 @@ test(
   { tag: '@revision-notice' },
   async ({ page }) => {
     const { account, theme } = await setUpRevisedDose(page);
+    await listOnlyTheme(page, theme);
     await launchApp(page, account);
     const revisionRow = getRevisionRow(page, theme);
-    await scrollToElement(page, revisionRow);
 
     await revisionRow.getByText('Updated').click();
 
@@ -34,6 +35,7 @@ test(
   { tag: '@revision-notice' },
   async ({ page }) => {
     const theme = await createOneQuestionTheme(page);
+    await listOnlyTheme(page, theme);
     await launchWithAccount(page);
     await openQuiz(page, theme);
     await readQuestion(page, theme.synthesis);

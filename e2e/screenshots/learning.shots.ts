@@ -11,18 +11,13 @@ import {
 import {
   createOneQuestionTheme,
   getRevisionRow,
+  listOnlyTheme,
   openRevisionNotice,
   reviseDose,
 } from '../support/revisions';
 import { captureScreen } from '../support/screenshots';
 import { test } from '../support/test';
-import {
-  createTheme,
-  CURRENT_THEME,
-  getThemeId,
-  reviseTheme,
-  SEED_THEMES,
-} from '../support/themes';
+import { createTheme, CURRENT_THEME, reviseTheme, SEED_THEMES } from '../support/themes';
 
 const REPETITION_CARD = /^Review your mistakes/;
 const REVISED_SEED_THEME = SEED_THEMES[3];
@@ -46,8 +41,7 @@ test('revision notice, two revisions and a removed question', async ({ page }) =
   await completeQuizThroughApi(account, theme, 2);
   await reviseTheme(page, theme, 'The sheet now covers renal impairment.');
   await reviseDose(page, theme);
-  const revisedTheme = await account.callApi('GET', `/themes/${getThemeId(theme)}`);
-  await mockResponse(page, '/themes', { items: [revisedTheme], nextCursor: null });
+  await listOnlyTheme(page, theme);
   await launchApp(page, account);
   await getButton(page, REPETITION_CARD).waitFor();
   await captureScreen(page, 'revision-newest-theme');
@@ -72,6 +66,7 @@ test('revision notice, loading, failed and empty', async ({ page }) => {
 
 test('outdated answer in the player and in answer review', async ({ page }) => {
   const theme = await createOneQuestionTheme(page);
+  await listOnlyTheme(page, theme);
   await launchWithAccount(page);
   await openQuiz(page, theme);
   await readQuestion(page, theme.synthesis);

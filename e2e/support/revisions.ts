@@ -1,7 +1,7 @@
 import { createAccount } from './accounts';
 import { scrollToElement } from './actions';
 import { completeQuizThroughApi } from './quiz';
-import { buildQuestions, createTheme, reviseTheme } from './themes';
+import { buildQuestions, createTheme, getThemeId, reviseTheme } from './themes';
 
 export const CHANGE_NOTE = 'The starting dose is now 2.5 mg.';
 
@@ -11,6 +11,14 @@ export const getRevisionRow = (page, theme) =>
 export async function openRevisionNotice(page, theme) {
   await scrollToElement(page, getRevisionRow(page, theme));
   await getRevisionRow(page, theme).click();
+}
+
+/** Narrows the Quizzes tab to `theme`, which saves scrolling past the themes of other tests. */
+export function listOnlyTheme(page, theme) {
+  return page.route('**/api/themes', async (route) => {
+    const response = await route.fetch({ url: `${route.request().url()}/${getThemeId(theme)}` });
+    await route.fulfill({ json: { items: [await response.json()], nextCursor: null } });
+  });
 }
 
 export const createOneQuestionTheme = (page) => createTheme(page, { synthesis: buildQuestions(1) });

@@ -3,8 +3,10 @@ import { i18n } from '../../shared/i18n';
 import { formatBadgeCount } from '../messages/messageText';
 
 export function describeDueQuestions({ dueCount, changedCount }: RepetitionSummary): string {
-  const due = i18n.t('repetition.dueCount', { count: dueCount, total: formatBadgeCount(dueCount) });
-  return changedCount > 0 ? i18n.t('repetition.withChanges', { due, count: changedCount }) : due;
+  const total = formatBadgeCount(dueCount);
+  return changedCount > 0
+    ? i18n.t('repetition.withChanges', { total, count: changedCount })
+    : i18n.t('repetition.dueCount', { total, count: dueCount });
 }
 
 export function describeInterval(intervalDays: number | null): string {

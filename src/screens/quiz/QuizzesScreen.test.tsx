@@ -73,7 +73,7 @@ it.each([
 it.each([
   [1, 0, '1 question due'],
   [100, 0, '99+ questions due'],
-  [4, 1, '4 questions due, 1 with a new answer'],
+  [4, 1, '4 due · 1 new answer'],
 ])('describes %i due questions of which %i changed', async (dueCount, changedCount, expected) => {
   mockQuiz({});
   apiMock.onGet('/repetition').reply(200, { dueCount, changedCount });

@@ -11,6 +11,7 @@ import { createStyleHook } from '../../shared/tokens/useColors';
 import { AppText } from '../../shared/ui/AppText';
 import { SelectionMark } from '../../shared/ui/SelectionMark';
 import { Touchable } from '../../shared/ui/Touchable';
+import { PeerRateLabel } from './PeerRateLabel';
 import { PercentageBar } from './PercentageBar';
 
 /**
@@ -75,20 +76,12 @@ export const AnswerOption = ({
       </View>
       {mark && (
         <View style={styles.labels}>
-          {peerPercentage !== undefined && (
-            <AppText
-              variant="labelBold"
-              color={isAvoided ? 'textSecondary' : mark.color}
-              maxFontSizeMultiplier={1.3}
-            >
-              {t('quiz.percentage', { percentage: peerPercentage })}
-            </AppText>
-          )}
           {!isAvoided && (
             <AppText variant="caption" color={mark.color} maxFontSizeMultiplier={1.3}>
               {t(`quiz.option.${grade}`)}
             </AppText>
           )}
+          {peerPercentage !== undefined && <PeerRateLabel percentage={peerPercentage} />}
         </View>
       )}
     </Touchable>

@@ -24,10 +24,19 @@ const KIND_STYLES = {
   },
 } as const;
 
-type AnswerBlockProps = { kind: keyof typeof KIND_STYLES; optionTexts: string[] };
+type AnswerBlockProps = {
+  kind: keyof typeof KIND_STYLES;
+  optionTexts: string[];
+  /** The other version's options. Those that it lacks are emphasised. */
+  comparedTexts?: string[];
+};
 
 /** The correct options of one version of a question. */
-export const AnswerBlock = ({ kind, optionTexts }: AnswerBlockProps): ReactElement => {
+export const AnswerBlock = ({
+  kind,
+  optionTexts,
+  comparedTexts = [],
+}: AnswerBlockProps): ReactElement => {
   const { t } = useTranslation();
   const colors = useColors();
   const { icon, background, label, text } = KIND_STYLES[kind];
@@ -41,7 +50,11 @@ export const AnswerBlock = ({ kind, optionTexts }: AnswerBlockProps): ReactEleme
         </AppText>
       </View>
       {optionTexts.map((optionText, index) => (
-        <AppText key={index} variant="labelMedium" color={text}>
+        <AppText
+          key={index}
+          variant={comparedTexts.includes(optionText) ? 'label' : 'labelBold'}
+          color={text}
+        >
           {optionText}
         </AppText>
       ))}

@@ -22,7 +22,11 @@ export const AnswerComparison = ({
 }: AnswerComparisonProps): ReactElement => {
   const { t } = useTranslation();
   const earlierBlock = earlierOptionTexts && (
-    <AnswerBlock kind="earlierAnswer" optionTexts={earlierOptionTexts} />
+    <AnswerBlock
+      kind="earlierAnswer"
+      optionTexts={earlierOptionTexts}
+      comparedTexts={currentAnswer?.optionTexts}
+    />
   );
 
   if (!currentAnswer) {
@@ -46,7 +50,11 @@ export const AnswerComparison = ({
       )}
       <EqualColumns minColumnWidth={150} gap={8}>
         {earlierBlock}
-        <AnswerBlock kind="currentAnswer" optionTexts={currentAnswer.optionTexts} />
+        <AnswerBlock
+          kind="currentAnswer"
+          optionTexts={currentAnswer.optionTexts}
+          comparedTexts={earlierOptionTexts}
+        />
       </EqualColumns>
       <AppText variant="explanation">{currentAnswer.explanation}</AppText>
     </>
