@@ -5,7 +5,7 @@ import { addBookmark, removeBookmark } from '../../shared/api/generated/sheets';
 import { i18n } from '../../shared/i18n';
 import { showErrorToast, showToast } from '../../shared/ui/toast';
 import { useUserStorage } from '../session/userStorageContext';
-import { saveSheet } from './savedSheets';
+import { readSavedSheet, saveSheet } from './savedSheets';
 import { buildSheetQueryKey } from './sheetKeys';
 import { updateSavedSheets } from './useSheetSync';
 
@@ -17,27 +17,33 @@ export function useBookmark(sheet: Sheet): Bookmark {
   const queryClient = useQueryClient();
   const { themeId } = sheet;
 
+  const applyBookmark = async (bookmarked: boolean): Promise<void> => {
+    const queryKey = buildSheetQueryKey(themeId);
+    const isWithdrawn = queryClient.getQueryData(queryKey) === null;
+    if (isWithdrawn) {
+      return;
+    }
+    const updatedSheet = { ...sheet, bookmarked };
+    queryClient.setQueryData(queryKey, updatedSheet);
+    // This replaces a request in progress, whose response could hold the earlier bookmark.
+    queryClient.invalidateQueries({ queryKey });
+
+    await updateSavedSheets(queryClient, async () => {
+      if (bookmarked) {
+        await saveSheet(storage, updatedSheet);
+        showToast(i18n.t('sheets.sheet.bookmarkAdded'));
+      } else if (await readSavedSheet(storage, themeId)) {
+        await saveSheet(storage, updatedSheet);
+      }
+    });
+  };
+
   const { mutate, isPending, variables } = useMutation({
     // Sends repeated taps in order.
     scope: { id: `bookmark/${themeId}` },
     mutationFn: (bookmarked: boolean) =>
       bookmarked ? addBookmark(themeId) : removeBookmark(themeId),
-    onSuccess: async (_response, bookmarked) => {
-      const queryKey = buildSheetQueryKey(themeId);
-      const updatedSheet = { ...sheet, bookmarked };
-      // A refetch in progress could overwrite the bookmark with its earlier value.
-      await queryClient.cancelQueries({ queryKey });
-      const isWithdrawn = queryClient.getQueryData(queryKey) === null;
-      if (isWithdrawn) {
-        return;
-      }
-      queryClient.setQueryData(queryKey, updatedSheet);
-      if (bookmarked) {
-        showToast(i18n.t('sheets.sheet.bookmarkAdded'));
-      }
-      await updateSavedSheets(queryClient, () => saveSheet(storage, updatedSheet));
-      queryClient.invalidateQueries({ queryKey });
-    },
+    onSuccess: (_response, bookmarked) => applyBookmark(bookmarked),
     onError: (error) => showErrorToast(error),
   });
 

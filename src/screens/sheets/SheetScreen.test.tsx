@@ -15,8 +15,12 @@ import { SheetScreen } from './SheetScreen';
 const BODY_TEXT = 'Check liver function.';
 const storage = new UserStorage(TEST_TOKENS.userId);
 
-const renderSheet = (component = SheetScreen) =>
-  renderScreen(component, { params: { themeId: 'theme' } });
+async function renderSheet(component = SheetScreen) {
+  const context = await renderScreen(component, { params: { themeId: 'theme' } });
+  // react-native-render-html warns about rerenders if it mounts in the fake clock's first 60 ms.
+  await act(async () => jest.advanceTimersByTime(100));
+  return context;
+}
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
@@ -101,6 +105,15 @@ describe('a saved sheet', () => {
     expect(await readSavedSheets(storage)).toEqual([revisedSheet]);
   });
 
+  it('loses its bookmark on the phone too', async () => {
+    apiMock.onDelete('/sheets/theme/bookmark').reply(204);
+    await renderSheet();
+
+    await pressButton('Remove bookmark');
+
+    await waitFor(async () => expect(await readSavedSheets(storage)).toEqual([buildSheet()]));
+  });
+
   it('is deleted after a 404', async () => {
     apiMock.onGet('/sheets/theme').reply(404, buildErrorBody('not_found'));
 
@@ -130,6 +143,17 @@ describe('a saved sheet', () => {
 
     expect(await readSavedSheets(storage)).toEqual([]);
   });
+});
+
+it('does not save a deleted copy again when its bookmark is removed', async () => {
+  apiMock.onGet('/sheets/theme').replyOnce(200, buildSheet({ bookmarked: true }));
+  apiMock.onDelete('/sheets/theme/bookmark').reply(204);
+  const { queryClient } = await renderSheet();
+
+  await pressButton('Remove bookmark');
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+
+  expect(await readSavedSheets(storage)).toEqual([]);
 });
 
 it('explains offline that a sheet is not saved', async () => {

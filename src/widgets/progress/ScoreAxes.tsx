@@ -8,6 +8,7 @@ import { FONT_FAMILIES } from '../../shared/tokens/typography';
 import { useColors } from '../../shared/tokens/useColors';
 
 const FONT_SIZE = 12;
+const MIN_WIDTH_FOR_THREE_DATES = 260;
 
 type DateTick = { label: string; x: number; textAnchor: 'start' | 'middle' | 'end' };
 
@@ -25,7 +26,9 @@ function listDateTicks(entries: HistoryEntry[], { left, right }: PlotArea): Date
   if (first.label === last.label) {
     return [middle];
   }
-  return [first.label, last.label].includes(middle.label) ? [first, last] : [first, middle, last];
+  const hasMiddleTick =
+    right - left >= MIN_WIDTH_FOR_THREE_DATES && ![first.label, last.label].includes(middle.label);
+  return hasMiddleTick ? [first, middle, last] : [first, last];
 }
 
 type ScoreAxesProps = { entries: HistoryEntry[]; threshold: number; area: PlotArea };

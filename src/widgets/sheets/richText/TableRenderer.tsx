@@ -1,7 +1,8 @@
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import {
   type CustomBlockRenderer,
   type TNode,
@@ -21,7 +22,9 @@ const CHARACTER_WIDTH = 8;
 /** Text up to this length stays on one line, which keeps a dose with its unit. */
 const MAX_UNWRAPPED_LENGTH = 16;
 const MAX_LINE_LENGTH = 24;
-const TARGET_LINE_COUNT = 4;
+const TARGET_LINE_COUNT = 3;
+/** A wider first column is not pinned, because it would hide the others. */
+const MAX_PINNED_WIDTH_RATIO = 0.45;
 
 /** The cells of each row, across `thead` and `tbody`. */
 function listRows(node: TNode): (readonly TNode[])[] {
@@ -38,12 +41,15 @@ function estimateLineLength(cell: TNode | undefined): number {
   );
 }
 
-/** Fills the available width, and scrolls sideways if its columns need more. */
+/** Fills the available width. A wider table scrolls sideways under its pinned first column. */
 export const TableRenderer: CustomBlockRenderer = ({ tnode }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [frameWidth, setFrameWidth] = useState(useContentWidth());
+  const scrollX = useSharedValue(0);
+  const trackScrollOffset = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const pinnedOffsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.value }] }));
 
   const rows = listRows(tnode);
   const columnWidths = (rows[0] ?? []).map((_, columnIndex) => {
@@ -51,40 +57,25 @@ export const TableRenderer: CustomBlockRenderer = ({ tnode }) => {
     return lineLength * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING;
   });
   const isScrollable = columnWidths.reduce((sum, width) => sum + width, 0) > frameWidth;
+  const isPinned = isScrollable && (columnWidths[0] ?? 0) < frameWidth * MAX_PINNED_WIDTH_RATIO;
 
   const renderCell = (cell: TNode, columnIndex: number) => (
-    <View
+    <Animated.View
       key={columnIndex}
       role={cell.tagName === 'th' ? 'columnheader' : 'cell'}
-      style={[styles.cell, { width: columnWidths[columnIndex] }]}
+      style={[
+        styles.cell,
+        cell.tagName === 'th' && styles.headerCell,
+        { width: columnWidths[columnIndex] },
+        isPinned && columnIndex === 0 && [styles.pinnedCell, pinnedOffsetStyle],
+      ]}
     >
       <TNodeChildrenRenderer tnode={cell} />
-    </View>
+    </Animated.View>
   );
 
   return (
     <View style={styles.container}>
-      <View style={styles.frame}>
-        <ScrollView
-          horizontal
-          bounces={false}
-          tabIndex={isScrollable ? 0 : undefined}
-          contentContainerStyle={styles.fullWidth}
-          onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}
-        >
-          <View role="table" style={styles.fullWidth}>
-            {rows.map((cells, rowIndex) => (
-              <View
-                key={rowIndex}
-                role="row"
-                style={rowIndex === 0 ? styles.headerRow : styles.row}
-              >
-                {cells.map(renderCell)}
-              </View>
-            ))}
-          </View>
-        </ScrollView>
-      </View>
       {isScrollable && (
         <View aria-hidden style={styles.hint}>
           <Icon icon={MoveHorizontal} color="iconMuted" size={16} />
@@ -93,6 +84,24 @@ export const TableRenderer: CustomBlockRenderer = ({ tnode }) => {
           </AppText>
         </View>
       )}
+      <View style={styles.frame}>
+        <Animated.ScrollView
+          horizontal
+          bounces={false}
+          tabIndex={isScrollable ? 0 : undefined}
+          contentContainerStyle={styles.fullWidth}
+          onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}
+          onScroll={trackScrollOffset}
+        >
+          <View role="table" style={styles.fullWidth}>
+            {rows.map((cells, rowIndex) => (
+              <View key={rowIndex} role="row" style={[styles.row, rowIndex > 0 && styles.bodyRow]}>
+                {cells.map(renderCell)}
+              </View>
+            ))}
+          </View>
+        </Animated.ScrollView>
+      </View>
     </View>
   );
 };
@@ -107,9 +116,11 @@ const useStyles = createStyleHook((colors) =>
       overflow: 'hidden',
     },
     fullWidth: { flexGrow: 1 },
-    headerRow: { flexDirection: 'row', backgroundColor: colors.surfaceMuted },
-    row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.track },
-    cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingVertical: 9 },
+    row: { flexDirection: 'row' },
+    bodyRow: { borderTopWidth: 1, borderTopColor: colors.track },
+    cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingVertical: 9, backgroundColor: colors.surface },
+    headerCell: { backgroundColor: colors.surfaceMuted },
+    pinnedCell: { zIndex: 1, borderRightWidth: 1, borderRightColor: colors.track },
     hint: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: CELL_PADDING },
     hintText: { flex: 1 },
   }),
