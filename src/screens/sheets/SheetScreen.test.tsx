@@ -27,7 +27,7 @@ const pressButton = async (name) => userEvent.press(await screen.findByRole('but
 describe('a sheet from the server', () => {
   beforeEach(() => {
     apiMock.onGet('/sheets/theme').replyOnce(200, buildSheet());
-    apiMock.onGet('/themes/theme').reply(200, buildTheme());
+    apiMock.onGet('/themes/theme').reply(200, buildTheme({ revisionStatus: 'unread' }));
   });
 
   it('shows the revision date', async () => {
@@ -47,6 +47,7 @@ describe('a sheet from the server', () => {
 
   it.each([
     [/Synthesis quiz/, { name: 'QuizPlayer', params: { quizId: 'quiz' } }],
+    [/see what changed/, { name: 'RevisionNotice', params: { themeId: 'theme' } }],
     ['Discuss theme', { name: 'Threads', params: { themeId: 'theme', themeTitle: 'Statins' } }],
   ])('navigates from %s', async (buttonName, expectedPayload) => {
     const { navigationActions } = await renderSheet();

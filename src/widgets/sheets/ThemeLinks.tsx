@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,9 @@ import { Card } from '../../shared/ui/Card';
 import { Notice } from '../../shared/ui/Notice';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionLabel } from '../../shared/ui/SectionLabel';
+import { ShapeBadge } from '../../shared/ui/ShapeBadge';
 import { Skeleton, SkeletonRow } from '../../shared/ui/Skeleton';
+import { RevisionRow } from '../revisions/RevisionRow';
 import { QuizRow } from '../themes/QuizRow';
 
 type ThemeLinksProps = { themeId: string; themeTitle: string };
@@ -45,12 +48,22 @@ const ThemeQuizzes = ({ themeId, themeTitle }: ThemeLinksProps): ReactElement =>
   );
 };
 
-/** Leads from a sheet to its theme's quizzes and discussions. */
+/** Leads from a sheet to its theme's revision notice, quizzes and discussions. */
 export const ThemeLinks = ({ themeId, themeTitle }: ThemeLinksProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { data: theme } = useThemeQuery(themeId);
   return (
     <>
+      {theme?.revisionStatus && (
+        <RowGroup>
+          <RevisionRow
+            theme={theme}
+            leading={<ShapeBadge hue="orange" icon={RotateCcwClock} />}
+            title={t('revisions.title')}
+          />
+        </RowGroup>
+      )}
       <SectionLabel>{t('sheets.sheet.quizzes')}</SectionLabel>
       <ThemeQuizzes themeId={themeId} themeTitle={themeTitle} />
       <Button

@@ -2,7 +2,11 @@ import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {
   type CustomBlockRenderer,
   type TNode,
@@ -49,7 +53,9 @@ export const TableRenderer: CustomBlockRenderer = ({ tnode }) => {
   const [frameWidth, setFrameWidth] = useState(useContentWidth());
   const scrollX = useSharedValue(0);
   const trackScrollOffset = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
-  const pinnedOffsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.value }] }));
+  const pinnedOffsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: scrollX.value }],
+  }));
 
   const rows = listRows(tnode);
   const columnWidths = (rows[0] ?? []).map((_, columnIndex) => {
@@ -118,7 +124,12 @@ const useStyles = createStyleHook((colors) =>
     fullWidth: { flexGrow: 1 },
     row: { flexDirection: 'row' },
     bodyRow: { borderTopWidth: 1, borderTopColor: colors.track },
-    cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingVertical: 9, backgroundColor: colors.surface },
+    cell: {
+      flexGrow: 1,
+      paddingHorizontal: CELL_PADDING,
+      paddingVertical: 9,
+      backgroundColor: colors.surface,
+    },
     headerCell: { backgroundColor: colors.surfaceMuted },
     pinnedCell: { zIndex: 1, borderRightWidth: 1, borderRightColor: colors.track },
     hint: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: CELL_PADDING },
