@@ -1,4 +1,5 @@
 import {
+  skipToken,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -6,18 +7,20 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { NotificationSettings } from '../../shared/api/generated/api.schemas';
+import type {
+  NotificationSettings,
+  RegisterDeviceRequest,
+} from '../../shared/api/generated/api.schemas';
 import {
   getNotificationSettings,
   updateNotificationSettings,
 } from '../../shared/api/generated/notifications';
 import { MAX_PERSIST_DAYS } from '../../shared/api/queries';
 import { useServices } from '../../shared/services/environment';
-import type { PushPermission } from '../../shared/services/Push';
+import type { Push, PushPermission } from '../../shared/services/Push';
 import { showErrorToast } from '../../shared/ui/toast';
 
 const SETTINGS_QUERY_KEY = ['notificationSettings'];
-export const PERMISSION_QUERY_KEY = ['pushPermission'];
 
 export function useNotificationSettingsQuery(): UseQueryResult<NotificationSettings> {
   return useQuery({
@@ -27,15 +30,23 @@ export function useNotificationSettingsQuery(): UseQueryResult<NotificationSetti
   });
 }
 
-/** `unavailable` in a build without a push service, and `undefined` until it has been read. */
-export function usePushPermission(): PushPermission | 'unavailable' | undefined {
+/** `device` is null without the permission. */
+type PushState = { permission: PushPermission; device: RegisterDeviceRequest | null };
+
+async function readPushState(push: Push): Promise<PushState> {
+  const permission = await push.getPermission();
+  return { permission, device: permission === 'granted' ? await push.getDevice() : null };
+}
+
+/** Has no data in a build without a push service. */
+export function usePushStateQuery(): UseQueryResult<PushState> {
   const { push } = useServices();
   return useQuery({
-    queryKey: PERMISSION_QUERY_KEY,
-    queryFn: async () => push?.getPermission() ?? ('unavailable' as const),
-    // The user can change it in the system settings.
+    queryKey: ['pushState'],
+    queryFn: push ? () => readPushState(push) : skipToken,
+    // The user can change the permission in the system settings.
     refetchOnWindowFocus: 'always',
-  }).data;
+  });
 }
 
 export function useNotificationSettingsMutation(): UseMutationResult<

@@ -1,22 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
-import { isTransientError } from '../../shared/api/ApiError';
 import { registerDevice, unregisterDevice } from '../../shared/api/generated/notifications';
 import { useSyncTriggers } from '../../shared/hooks/useSyncTriggers';
 import { useServices } from '../../shared/services/environment';
-import {
-  PERMISSION_QUERY_KEY,
-  useNotificationSettingsQuery,
-  usePushPermission,
-} from './notificationQueries';
-
-/** The next sync retries, and until then the server announces themes by email. */
-function logSyncFailure(error: unknown): void {
-  if (!isTransientError(error)) {
-    console.warn(error);
-  }
-}
+import { useNotificationSettingsQuery, usePushStateQuery } from './notificationQueries';
 
 /**
  * While the user is opted in, asks for the permission and keeps the push token registered. Without
@@ -24,38 +11,24 @@ function logSyncFailure(error: unknown): void {
  */
 export function useDeviceRegistration(): void {
   const { push } = useServices();
-  const queryClient = useQueryClient();
   const isOptedIn = useNotificationSettingsQuery().data?.newThemes ?? false;
-  const permission = usePushPermission();
+  const { data: pushState, refetch: refetchPushState } = usePushStateQuery();
+  const needsPrompt = isOptedIn && pushState?.permission === 'undetermined';
 
-  const refetchPermission = useCallback(
-    () => queryClient.invalidateQueries({ queryKey: PERMISSION_QUERY_KEY }),
-    [queryClient],
-  );
+  useEffect(() => push?.subscribeToChanges(() => refetchPushState()), [push, refetchPushState]);
+
+  useEffect(() => {
+    if (needsPrompt) {
+      push?.requestPermission().then(() => refetchPushState(), console.warn);
+    }
+  }, [needsPrompt, push, refetchPushState]);
 
   const syncDevice = useCallback(() => {
-    if (!push || !isOptedIn) {
-      return;
+    if (isOptedIn && pushState && pushState.permission !== 'undetermined') {
+      const request = pushState.device ? registerDevice(pushState.device) : unregisterDevice();
+      // The next trigger retries a failed request.
+      request.catch(() => undefined);
     }
-    if (permission === 'undetermined') {
-      push.requestPermission().then(refetchPermission).catch(logSyncFailure);
-    } else if (permission === 'granted') {
-      push.getDevice().then(registerDevice).catch(logSyncFailure);
-    } else if (permission === 'denied') {
-      unregisterDevice().catch(logSyncFailure);
-    }
-  }, [isOptedIn, permission, push, refetchPermission]);
-
+  }, [isOptedIn, pushState]);
   useSyncTriggers(syncDevice);
-  useEffect(
-    () =>
-      push?.subscribeToChanges(async () => {
-        await refetchPermission();
-        // A changed permission starts its own sync.
-        if (queryClient.getQueryData(PERMISSION_QUERY_KEY) === permission) {
-          syncDevice();
-        }
-      }),
-    [permission, push, queryClient, refetchPermission, syncDevice],
-  );
 }

@@ -75,7 +75,19 @@ it('shows a trainer the answer key of a question that the learner has not answer
 
   await renderConversation({ side: 'staff', question });
 
-  expect(await screen.findByText('Correct answer: Option A')).toBeOnTheScreen();
+  expect(await screen.findByText('Not answered yet')).toBeOnTheScreen();
+  expect(screen.getByText('Correct')).toBeOnTheScreen();
+});
+
+it('shows the learner their graded answer on request', async () => {
+  const { feedback } = buildAnswer('q1', { outcome: 'incorrect', selectedOptionIds: ['q1-b'] });
+  const question = { prompt: buildQuestion('q1'), answered: true, feedback, outdated: false };
+  await renderConversation({ question });
+
+  await pressButton('Show the options');
+
+  expect(screen.getByText('Incorrect')).toBeOnTheScreen();
+  expect(screen.getByText('Missed')).toBeOnTheScreen();
 });
 
 it('lets a trainer mark the conversation as answered', async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { describeQuiz } from '../../features/messages/messageText';
 import { MESSAGE_LIMITS, useMessageForm } from '../../features/messages/useMessageForm';
@@ -12,6 +13,9 @@ import { ErrorNotice } from '../../shared/ui/ErrorNotice';
 import { TextField } from '../../shared/ui/TextField';
 import { showToast } from '../../shared/ui/toast';
 import { AttachmentSummary } from './AttachmentSummary';
+
+/** In a shorter window, the stem would push the field behind the keyboard. */
+const MIN_HEIGHT_WITH_STEM = 800;
 
 export type MessageSubject = {
   quizId: string;
@@ -30,10 +34,16 @@ export const ContactTrainerForm = ({ subject, onClose }: ContactTrainerFormProps
     onClose();
   });
   const lengthError = validateLength(form.text, MESSAGE_LIMITS);
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isStemHidden = isKeyboardVisible && height < MIN_HEIGHT_WITH_STEM * fontScale;
 
   return (
     <>
-      <AttachmentSummary title={describeQuiz(subject)} stem={question?.stem} />
+      <AttachmentSummary
+        title={describeQuiz(subject)}
+        stem={isStemHidden ? null : question?.stem}
+      />
       <TextField
         multiline
         isLabelHidden

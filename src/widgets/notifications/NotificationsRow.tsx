@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   useNotificationSettingsMutation,
   useNotificationSettingsQuery,
-  usePushPermission,
+  usePushStateQuery,
 } from '../../features/notifications/notificationQueries';
 import { useServices } from '../../shared/services/environment';
 import { SPACING } from '../../shared/tokens/layout';
@@ -21,7 +21,7 @@ import { showErrorToast } from '../../shared/ui/toast';
 export const NotificationsRow = (): ReactElement => {
   const { t } = useTranslation();
   const { push } = useServices();
-  const permission = usePushPermission();
+  const permission = usePushStateQuery().data?.permission;
   const settingsQuery = useNotificationSettingsQuery();
   const mutation = useNotificationSettingsMutation();
   const settings = mutation.isPending ? mutation.variables : settingsQuery.data;
