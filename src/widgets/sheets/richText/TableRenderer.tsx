@@ -19,6 +19,7 @@ import { createStyleHook } from '../../../shared/tokens/useColors';
 import { AppText } from '../../../shared/ui/AppText';
 import { Icon } from '../../../shared/ui/Icon';
 import { extractText } from './extractText';
+import { layOutTable } from './tableLayout';
 
 const CELL_PADDING = 12;
 /** Slightly above the mean character width of the cell font, so that words do not break. */
@@ -27,8 +28,6 @@ const CHARACTER_WIDTH = 8;
 const MAX_UNWRAPPED_LENGTH = 16;
 const MAX_LINE_LENGTH = 24;
 const TARGET_LINE_COUNT = 3;
-/** A wider first column is not pinned, because it would hide the others. */
-const MAX_PINNED_WIDTH_RATIO = 0.45;
 
 /** The cells of each row, across `thead` and `tbody`. */
 function listRows(node: TNode): (readonly TNode[])[] {
@@ -58,12 +57,14 @@ export const TableRenderer: CustomBlockRenderer = ({ tnode }) => {
   }));
 
   const rows = listRows(tnode);
-  const columnWidths = (rows[0] ?? []).map((_, columnIndex) => {
+  const preferredWidths = (rows[0] ?? []).map((_, columnIndex) => {
     const lineLength = Math.max(...rows.map((cells) => estimateLineLength(cells[columnIndex])));
     return lineLength * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING;
   });
-  const isScrollable = columnWidths.reduce((sum, width) => sum + width, 0) > frameWidth;
-  const isPinned = isScrollable && (columnWidths[0] ?? 0) < frameWidth * MAX_PINNED_WIDTH_RATIO;
+  const { columnWidths, isScrollable, isPinned, snapOffsets } = layOutTable(
+    preferredWidths,
+    frameWidth,
+  );
 
   const renderCell = (cell: TNode, columnIndex: number) => (
     <Animated.View
@@ -94,6 +95,8 @@ export const TableRenderer: CustomBlockRenderer = ({ tnode }) => {
         <Animated.ScrollView
           horizontal
           bounces={false}
+          decelerationRate="fast"
+          snapToOffsets={snapOffsets}
           tabIndex={isScrollable ? 0 : undefined}
           contentContainerStyle={styles.fullWidth}
           onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}
