@@ -1,12 +1,11 @@
-import { launchApp, launchWithAccount } from './support/accounts';
+import { launchApp } from './support/accounts';
 import { getText, pressButton } from './support/actions';
-import { answerQuestion, openQuiz, readQuestion } from './support/quiz';
+import { answerQuestion } from './support/quiz';
 import {
   CHANGE_NOTE,
-  createOneQuestionTheme,
   getRevisionRow,
   listOnlyTheme,
-  reviseDose,
+  reviseDoseDuringAttempt,
   setUpRevisedDose,
 } from './support/revisions';
 import { expect, test } from './support/test';
@@ -34,12 +33,7 @@ test(
   'feedback gives the current answer after a revision during the attempt',
   { tag: '@revision-notice' },
   async ({ page }) => {
-    const theme = await createOneQuestionTheme(page);
-    await listOnlyTheme(page, theme);
-    await launchWithAccount(page);
-    await openQuiz(page, theme);
-    await readQuestion(page, theme.synthesis);
-    await reviseDose(page, theme);
+    const theme = await reviseDoseDuringAttempt(page);
 
     await answerQuestion(page, theme.synthesis, true);
 

@@ -1,19 +1,13 @@
 import { createAccount, launchApp, launchWithAccount } from '../support/accounts';
 import { getButton, getText, pressButton, scrollToElement } from '../support/actions';
 import { failRequests, goOffline, mockResponse, stallRequests } from '../support/network';
+import { answerQuestion, answerQuestions, completeQuizThroughApi } from '../support/quiz';
 import {
-  answerQuestion,
-  answerQuestions,
-  completeQuizThroughApi,
-  openQuiz,
-  readQuestion,
-} from '../support/quiz';
-import {
-  createOneQuestionTheme,
   getRevisionRow,
   listOnlyTheme,
   openRevisionNotice,
   reviseDose,
+  reviseDoseDuringAttempt,
 } from '../support/revisions';
 import { captureScreen } from '../support/screenshots';
 import { test } from '../support/test';
@@ -65,12 +59,7 @@ test('revision notice, loading, failed and empty', async ({ page }) => {
 });
 
 test('outdated answer in the player and in answer review', async ({ page }) => {
-  const theme = await createOneQuestionTheme(page);
-  await listOnlyTheme(page, theme);
-  await launchWithAccount(page);
-  await openQuiz(page, theme);
-  await readQuestion(page, theme.synthesis);
-  await reviseDose(page, theme);
+  const theme = await reviseDoseDuringAttempt(page);
   await answerQuestion(page, theme.synthesis, false);
   await captureScreen(page, 'revision-player');
   await pressButton(page, 'See result');

@@ -1,6 +1,6 @@
-import { createAccount } from './accounts';
+import { createAccount, launchWithAccount } from './accounts';
 import { scrollToElement } from './actions';
-import { completeQuizThroughApi } from './quiz';
+import { completeQuizThroughApi, openQuiz, readQuestion } from './quiz';
 import { buildQuestions, createTheme, getThemeId, reviseTheme } from './themes';
 
 export const CHANGE_NOTE = 'The starting dose is now 2.5 mg.';
@@ -21,7 +21,7 @@ export function listOnlyTheme(page, theme) {
   });
 }
 
-export const createOneQuestionTheme = (page) => createTheme(page, { synthesis: buildQuestions(1) });
+const createOneQuestionTheme = (page) => createTheme(page, { synthesis: buildQuestions(1) });
 
 /** Changes the answer of a one-question theme from 5 mg to 2.5 mg, and returns the revised theme. */
 export async function reviseDose(page, theme) {
@@ -42,4 +42,15 @@ export async function setUpRevisedDose(page) {
   const account = await createAccount(page);
   await completeQuizThroughApi(account, theme, 1);
   return { account, theme: await reviseDose(page, theme) };
+}
+
+/** Opens a quiz in the player, then changes its dose. Returns the theme as the player shows it. */
+export async function reviseDoseDuringAttempt(page) {
+  const theme = await createOneQuestionTheme(page);
+  await listOnlyTheme(page, theme);
+  await launchWithAccount(page);
+  await openQuiz(page, theme);
+  await readQuestion(page, theme.synthesis);
+  await reviseDose(page, theme);
+  return theme;
 }
