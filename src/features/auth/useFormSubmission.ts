@@ -1,5 +1,6 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { ApiError, type ApiErrorCode } from '../../shared/api/ApiError';
 import { describeError } from '../../shared/api/describeError';
@@ -34,13 +35,19 @@ export function useFormSubmission<Values extends FieldValues, Data>(
     }
   };
 
+  const validateAndSend = form.handleSubmit((values) => {
+    // The keyboard's return key stays enabled while the button shows progress.
+    if (!mutation.isPending) {
+      mutation.mutate(values, { onSuccess: () => onSuccess?.(values), onError: showFieldError });
+    }
+  });
+
   return {
-    submitForm: form.handleSubmit((values) => {
-      // The keyboard's return key stays enabled while the button shows progress.
-      if (!mutation.isPending) {
-        mutation.mutate(values, { onSuccess: () => onSuccess?.(values), onError: showFieldError });
-      }
-    }),
+    submitForm: () => {
+      // The keyboard can cover an error under a checkbox or a choice.
+      Keyboard.dismiss();
+      validateAndSend();
+    },
     isPending: mutation.isPending,
     error: findErrorField(mutation.error) ? null : mutation.error,
   };

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildAccount } from '../../../test/accountFixtures';
 import { apiMock } from '../../../test/apiMock';
@@ -22,6 +22,7 @@ it('lets staff without a profile set a name and a profession', async () => {
 
   await userEvent.press(screen.getByRole('radio', { name: 'Nurse' }));
   await submitForm({ 'Display name': 'Alex M.' }, 'Save');
+  await act(() => jest.advanceTimersByTimeAsync(100));
 
   expect(await screen.findByText('Profile saved')).toBeOnTheScreen();
 });

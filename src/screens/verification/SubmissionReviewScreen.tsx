@@ -54,7 +54,7 @@ export const SubmissionReviewScreen = ({
         }
       />
       <ScrollContent key={submission.id}>
-        <OfflineNotice message={t('verification.review.offline')} />
+        {proofQuery.isSuccess && <OfflineNotice message={t('verification.review.offline')} />}
         <SubmissionCard submission={submission} proofQuery={proofQuery} />
       </ScrollContent>
       <DecisionFooter

@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../shared/ui/AppText';
 import { TextButton } from '../../shared/ui/TextButton';
 import { showErrorToast, showToast } from '../../shared/ui/toast';
 
@@ -35,11 +37,17 @@ export const ResendCodeButton = ({
     );
   };
 
-  return (
-    <TextButton
-      label={seconds > 0 ? t('auth.code.resendLater', { seconds }) : t('auth.code.resend')}
-      isDisabled={seconds > 0}
-      onPress={resendCode}
-    />
-  );
+  if (seconds > 0) {
+    return (
+      <AppText variant="label" color="textSecondary" align="center" style={styles.countdown}>
+        {t('auth.code.resendLater', { seconds })}
+      </AppText>
+    );
+  }
+  return <TextButton label={t('auth.code.resend')} onPress={resendCode} />;
 };
+
+const styles = StyleSheet.create({
+  // The same height as the button that replaces it.
+  countdown: { paddingVertical: 12 },
+});
