@@ -11,7 +11,7 @@ export const DRAFT_PARTS = Object.values(DraftPart);
 /** Only a `transient` failure is retried; the others wait for the trainer. */
 export type SaveFailure = 'transient' | 'conflict' | 'invalid' | 'deleted';
 
-export type EditTarget = { themeId: string; part: DraftPart };
+type EditTarget = { themeId: string; part: DraftPart };
 
 /** A quiz or sheet as typed on this phone. It is kept, as a JSON draft, until the server has it. */
 export type LocalEdit = EditTarget & {

@@ -7,7 +7,7 @@ import { validateLength } from '../../shared/text/validation';
 import { useDraft } from '../drafts/useDraft';
 
 /** `weekStart` is undefined until a week is chosen. */
-export type ThemeDetailsValues = Omit<ThemeDetails, 'weekStart'> & { weekStart?: string };
+type ThemeDetailsValues = Omit<ThemeDetails, 'weekStart'> & { weekStart?: string };
 
 export type ThemeDetailsFormState = {
   values: ThemeDetailsValues;

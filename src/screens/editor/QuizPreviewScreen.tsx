@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useQuizPreview } from '../../features/editor/useQuizPreview';
 import type { ScreenProps } from '../../shared/navigation/routes';
-import { Chip } from '../../shared/ui/Chip';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { NavigationBar } from '../../shared/ui/NavigationBar';
 import { Screen } from '../../shared/ui/Screen';
@@ -56,14 +55,13 @@ export const QuizPreviewScreen = ({
         questionIndex={questionIndex}
         runningScore={runningScore}
         action={
-          <>
-            <Chip icon={Eye} label={t('editor.preview.title')} tone="neutral" />
+          !answer && (
             <TextButton
               label={t('editor.preview.skip')}
-              isDisabled={isGrading || answer !== undefined}
+              isDisabled={isGrading}
               onPress={showNextQuestion}
             />
-          </>
+          )
         }
       />
       <QuestionPlayer
