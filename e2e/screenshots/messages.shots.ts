@@ -10,15 +10,15 @@ import {
 import { failRequests, goOffline, mockResponse, stallRequests } from '../support/network';
 import { answerQuestion, openQuiz } from '../support/quiz';
 import { captureScreen } from '../support/screenshots';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 import { CURRENT_THEME } from '../support/themes';
 
 test('contact trainer', async ({ page }) => {
   await launchWithAccount(page);
   await openQuiz(page, CURRENT_THEME);
   await pressButton(page, 'Contact trainer');
-  // Unlike `fill`, a click waits until the bottom sheet has stopped moving.
-  await getContactField(page).click();
+  // Acting on the bottom sheet while it slides in would scroll its container.
+  await expect(getButton(page, 'Send')).toBeInViewport({ ratio: 1 });
   await getContactField(page).fill('Is fondaparinux counted as a direct inhibitor?');
   await captureScreen(page, 'messages-contact');
   await goOffline(page);
