@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import { getButton, pressButton, scrollToElement, selectTab } from './actions';
+import { getThemeId } from './themes';
+
+export const createThread = (account, theme, overrides = {}) =>
+  account.callApi('POST', '/threads', {
+    id: randomUUID(),
+    themeId: getThemeId(theme),
+    kind: 'question',
+    title: 'Renal dosing',
+    body: 'Which estimate do you use?',
+    identifiesNoPatient: true,
+    ...overrides,
+  });
+
+export const createReply = (account, thread, body) =>
+  account.callApi('POST', `/threads/${thread.id}/replies`, { id: randomUUID(), body });
+
+export async function openThreadList(page, theme) {
+  await selectTab(page, 'Discussions');
+  const themeRow = getButton(page, new RegExp(`^${theme.title}.* thread`));
+  await scrollToElement(page, themeRow);
+  await themeRow.click();
+}
+
+export const getThreadCard = (page, title) => page.getByRole('button', { name: title });
+
+export async function openThread(page, theme, title) {
+  await openThreadList(page, theme);
+  await getThreadCard(page, title).click();
+}
+
+export const getInput = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+export async function sendReply(page, body) {
+  await getInput(page, 'Write a reply').fill(body);
+  await pressButton(page, 'Send');
+}
+
+/** Selects an option of the only post by `authorName`, or else of the user's only post. */
+export async function selectPostOption(page, option, authorName) {
+  await pressButton(
+    page,
+    authorName ? `Options for the post by ${authorName}` : 'Options for your post',
+  );
+  await pressButton(page.getByRole('dialog'), new RegExp(`^${option}`));
+}
+
+/** Presses a button of the confirmation dialog, whose title is a question. */
+export const confirmDialog = (page, label) =>
+  pressButton(page.getByRole('dialog', { name: /\?$/ }), label);
+
+export async function openReports(page) {
+  await selectTab(page, 'Account');
+  await pressButton(page, /^Reports/);
+}

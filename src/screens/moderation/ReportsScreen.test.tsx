@@ -1,0 +1,53 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { apiMock, buildErrorBody, buildPage } from '../../../test/apiMock';
+import { buildReportedPost } from '../../../test/discussionFixtures';
+import { renderScreen } from '../../../test/renderScreen';
+import { ReportsScreen } from './ReportsScreen';
+
+/** The list is empty when it is fetched again. */
+async function renderReport(overrides) {
+  apiMock.onGet('/staff/reports').replyOnce(200, buildPage([buildReportedPost(overrides)]));
+  apiMock.onGet('/staff/reports').replyOnce(200, buildPage([]));
+  await renderScreen(ReportsScreen);
+  await screen.findByText('Double the dose.');
+}
+
+it('shows the reasons and the thread of a reported reply', async () => {
+  await renderReport();
+
+  expect(screen.getByText('Unsafe advice · 2')).toBeOnTheScreen();
+  expect(screen.getByText('Reply to “Renal dosing”')).toBeOnTheScreen();
+});
+
+it('shows a later edit beside the reported text', async () => {
+  await renderReport({ editedText: { title: null, body: 'Skip the dose.' } });
+
+  expect(screen.getByText('Skip the dose.')).toBeOnTheScreen();
+});
+
+it('removes a dismissed report from the open list', async () => {
+  apiMock.onPut('/staff/reports/reply-1', { state: 'dismissed' }).reply(204);
+  await renderReport();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+  expect(screen.getByText('Report dismissed')).toBeOnTheScreen();
+});
+
+it('refreshes the list when another trainer has decided first', async () => {
+  apiMock.onPut('/staff/reports/reply-1').reply(409, buildErrorBody('state_conflict'));
+  await renderReport();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+  expect(screen.getByText(/changed in the meantime/)).toBeOnTheScreen();
+});
+
+it('offers no suspension for a former member', async () => {
+  await renderReport({ author: null });
+
+  expect(screen.queryByRole('button', { name: 'Suspend posting' })).toBeNull();
+});
