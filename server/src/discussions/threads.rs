@@ -239,14 +239,18 @@ async fn load_threads(
     reader_id: Uuid,
     ids: &[Uuid],
 ) -> sqlx::Result<Vec<Thread>> {
+    // Counting per blocked member keeps the planner from scanning all the replies of a long thread.
     sqlx::query_as!(
         Thread,
         r#"SELECT id AS "id!", theme_id AS "theme_id!", kind AS "kind!: _", title, body,
                   author AS "author: _", author_id IS NOT DISTINCT FROM $1 AS "is_own!",
                   hidden AS "hidden!", created_at AS "created_at!", edited_at,
-                  reply_count - (SELECT count(*) FROM blocks JOIN posts ON posts.author_id = blocked_id
-                                 WHERE blocker_id = $1 AND posts.thread_id = threads.id)
-                  AS "reply_count!"
+                  reply_count - (
+                      SELECT coalesce(sum(count), 0)::bigint
+                      FROM blocks, LATERAL (SELECT count(*) FROM posts
+                                            WHERE author_id = blocked_id AND thread_id = threads.id) AS replies
+                      WHERE blocker_id = $1
+                  ) AS "reply_count!"
            FROM readable_posts AS threads
            WHERE id = ANY($2) AND thread_id IS NULL
              AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = author_id)
