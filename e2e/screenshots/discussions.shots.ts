@@ -4,13 +4,13 @@ import {
   confirmDialog,
   createReply,
   createThread,
-  getInput,
   getThreadCard,
   openThread,
   openThreadList,
   selectPostOption,
   sendReply,
 } from '../support/discussions';
+import { fillField } from '../support/forms';
 import { failRequests, goOffline, mockResponse, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
 import { test } from '../support/test';
@@ -60,10 +60,8 @@ test('new post', async ({ page }) => {
   await pressButton(page, 'Post');
   await captureScreen(page, 'discussions-form-invalid');
   await page.getByRole('radio', { name: 'Case' }).click();
-  await getInput(page, 'Title').fill('Apixaban before a dental extraction');
-  await getInput(page, 'Details').fill(
-    'The dentist asked for a five-day pause. What do you advise?',
-  );
+  await fillField(page, 'Title', 'Apixaban before a dental extraction');
+  await fillField(page, 'Details', 'The dentist asked for a five-day pause. What do you advise?');
   await pressButton(page, 'Post');
   await captureScreen(page, 'discussions-form-case');
   await mockResponse(

@@ -31,10 +31,10 @@ export async function openThread(page, theme, title) {
   await getThreadCard(page, title).click();
 }
 
-export const getInput = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const getReplyInput = (page) => page.getByRole('textbox', { name: 'Write a reply' });
 
 export async function sendReply(page, body) {
-  await getInput(page, 'Write a reply').fill(body);
+  await getReplyInput(page).fill(body);
   await pressButton(page, 'Send');
 }
 

@@ -107,9 +107,11 @@ async function deletePost(post: Post): Promise<void> {
 
 export function useDeletePostMutation(): UseMutationResult<void, Error, Post> {
   const queryClient = useQueryClient();
+  const store = useAppStore();
   return useMutation({
     mutationFn: deletePost,
     onSuccess: (_response, post) => {
+      store.dispatch(draftChanged({ key: DRAFT_KEYS.edit(post.id), text: '' }));
       removeListedPosts(queryClient, ({ id }) => id === post.id);
       if (isThread(post)) {
         showToast(i18n.t('discussions.delete.thread.done'));

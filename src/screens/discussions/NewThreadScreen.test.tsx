@@ -2,10 +2,10 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { apiMock, buildErrorBody } from '../../../test/apiMock';
 import { buildThread } from '../../../test/discussionFixtures';
+import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/renderScreen';
 import { NewThreadScreen } from './NewThreadScreen';
 
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 const listRequests = () => apiMock.history.post.map(({ data }) => JSON.parse(data));
 
 async function renderFilledForm({ kind = 'question', title = 'Renal dosing' } = {}) {

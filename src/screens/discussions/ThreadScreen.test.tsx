@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { apiMock, buildErrorBody, buildPage } from '../../../test/apiMock';
 import { buildMember, buildReply, buildThread } from '../../../test/discussionFixtures';
+import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/renderScreen';
 import { ThreadScreen } from './ThreadScreen';
 
@@ -9,7 +10,6 @@ const THREAD_PATH = '/threads/thread-1';
 const REPLIES_PATH = `${THREAD_PATH}/replies`;
 const TRAINER = buildMember({ displayName: null, profession: null, isTrainer: true });
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const getReplyInput = () => screen.getByLabelText('Write a reply');
 const buildSentReply = ({ data }) => buildReply({ ...JSON.parse(data), isOwn: true });
 

@@ -41,7 +41,8 @@ export const ThreadCard = memo(({ thread }: { thread: Thread }): ReactElement =>
       <Card style={styles.card}>
         <View style={styles.header}>
           <Chip label={kindLabel} tone={hidden ? 'neutral' : KIND_TONES[thread.kind]} />
-          <AppText variant="caption" color="textSecondary">
+          {author?.isTrainer && <Chip label={t('discussions.post.trainer')} />}
+          <AppText variant="caption" color="textSecondary" style={styles.time}>
             {time}
           </AppText>
         </View>
@@ -49,7 +50,7 @@ export const ThreadCard = memo(({ thread }: { thread: Thread }): ReactElement =>
           <View style={styles.text}>
             <AppText variant="bodyMedium">{thread.title}</AppText>
             <AppText variant="label" color="textSecondary" numberOfLines={2}>
-              {thread.body}
+              {thread.body?.replace(/\n+/g, ' ')}
             </AppText>
           </View>
         )}
@@ -57,12 +58,9 @@ export const ThreadCard = memo(({ thread }: { thread: Thread }): ReactElement =>
           {hidden ? (
             <RemovedLabel />
           ) : (
-            <View style={styles.byline}>
-              <AppText variant="caption" color="textSecondary">
-                {byline}
-              </AppText>
-              {author?.isTrainer && <Chip label={t('discussions.post.trainer')} />}
-            </View>
+            <AppText variant="caption" color="textSecondary" style={styles.byline}>
+              {byline}
+            </AppText>
           )}
           <Icon icon={MessageCircle} color="textSecondary" size={18} />
           <AppText variant="caption" color="textSecondary">
@@ -76,8 +74,9 @@ export const ThreadCard = memo(({ thread }: { thread: Thread }): ReactElement =>
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  time: { marginLeft: 'auto' },
   text: { gap: 2 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  byline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  byline: { flex: 1 },
 });

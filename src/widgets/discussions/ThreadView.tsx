@@ -29,6 +29,7 @@ export const ThreadView = ({ thread, refetchThread }: ThreadViewProps): ReactEle
   const { t } = useTranslation();
   const [order, setOrder] = useState<ListRepliesOrder>('oldestFirst');
   const repliesQuery = useRepliesQuery(thread.id, order);
+  const status = thread.hidden ? 'closed' : 'open';
   const { listProps, measureHeader, scrollToNewestReply } = useReplyScroll();
   const refreshControl = useRefreshControl(() => {
     refetchThread();
@@ -86,10 +87,8 @@ export const ThreadView = ({ thread, refetchThread }: ThreadViewProps): ReactEle
           <EmptyState
             icon={MessageCircle}
             hue="teal"
-            title={t('discussions.replies.emptyTitle')}
-            message={t(
-              thread.hidden ? 'discussions.replies.closed' : 'discussions.replies.emptyMessage',
-            )}
+            title={t(`discussions.replies.emptyTitle.${status}`)}
+            message={t(`discussions.replies.emptyMessage.${status}`)}
           />
         }
       />
