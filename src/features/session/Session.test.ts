@@ -40,6 +40,17 @@ it('stores the rotated tokens', async () => {
   await expect(services.tokenStorage.loadTokens()).resolves.toEqual(NEW_TOKENS);
 });
 
+it('completes the request when the rotated tokens cannot be stored', async () => {
+  const { services } = await setUpExpiredAccessToken();
+  apiMock.onPost('/auth/refresh').reply(200, NEW_TOKENS);
+  jest
+    .spyOn(services.tokenStorage, 'saveTokens')
+    .mockRejectedValue(new Error('keychain is locked'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+  await expect(getAccount()).resolves.toEqual({ id: 'user' });
+});
+
 it('signs out when the server refuses the refresh token', async () => {
   const { store } = await setUpExpiredAccessToken();
   apiMock.onPost('/auth/refresh').reply(401, buildErrorBody('unauthenticated'));

@@ -65,7 +65,8 @@ export class Session implements TokenProvider {
     }
     if (newTokens) {
       this.tokens = newTokens;
-      await this.tokenStorage.saveTokens(newTokens);
+      // The tokens in memory serve until the next rotation, which saves again.
+      await this.tokenStorage.saveTokens(newTokens).catch(console.warn);
     } else {
       await this.discardTokens();
     }
