@@ -1,4 +1,10 @@
-import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type {
   Attempt,
@@ -6,15 +12,18 @@ import type {
   QuizStatistics,
 } from '../../shared/api/generated/api.schemas';
 import { getAttempt, getQuizStatistics } from '../../shared/api/generated/attempts';
+import { hasUnexpiredData } from '../../shared/api/queryClient';
 
-export const ATTEMPTS_QUERY_KEY = ['attempts'];
+const ATTEMPTS_QUERY_KEY = ['attempts'];
+
+/** The server discards an open attempt after one idle day. */
+const ATTEMPT_META = { persistDays: 1 };
 
 export function useAttemptQuery(attemptId: string): UseQueryResult<Attempt> {
   return useQuery({
     queryKey: [...ATTEMPTS_QUERY_KEY, attemptId],
     queryFn: () => getAttempt(attemptId),
-    // The server discards an open attempt after one idle day.
-    meta: { persistDays: 1 },
+    meta: ATTEMPT_META,
   });
 }
 
@@ -26,24 +35,52 @@ export function useQuizStatisticsQuery(quizId: string): UseQueryResult<QuizStati
   });
 }
 
+/** The id of the quiz's open attempt, if the cache held one on mount. */
+export function useCachedOpenAttemptId(quizId: string): string | undefined {
+  const queryClient = useQueryClient();
+  const [attemptId] = useState(() => findCachedOpenAttempt(queryClient, quizId)?.id);
+  return attemptId;
+}
+
 export function findCachedOpenAttempt(
   queryClient: QueryClient,
   quizId: string,
 ): Attempt | undefined {
   return queryClient
-    .getQueriesData<Attempt>({ queryKey: ATTEMPTS_QUERY_KEY })
+    .getQueriesData<Attempt>({ queryKey: ATTEMPTS_QUERY_KEY, predicate: hasUnexpiredData })
     .map(([, attempt]) => attempt)
-    .reverse()
-    .find((attempt) => attempt?.quizId === quizId && attempt.result === null);
+    .find((attempt) => attempt?.quizId === quizId && !attempt.result && !attempt.withdrawn);
 }
 
 /** Keeps the cached copy if `attempt` was read before answers that the cache already holds. */
 export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): Promise<void> {
+  const openAttempt = findCachedOpenAttempt(queryClient, attempt.quizId);
+  // A quiz has one open attempt at most.
+  if (!attempt.result && openAttempt && openAttempt.id !== attempt.id) {
+    removeCachedAttempt(queryClient, openAttempt.id);
+  }
   return updateCachedAttempt(queryClient, attempt.id, (cached) =>
     cached && cached.answers.length > attempt.answers.length && !attempt.withdrawn
       ? cached
       : attempt,
   );
+}
+
+export function removeCachedAttempt(queryClient: QueryClient, attemptId: string): void {
+  queryClient.removeQueries({ queryKey: [...ATTEMPTS_QUERY_KEY, attemptId] });
+}
+
+/** Removes the finished attempts that no screen shows, except those of `keptThemeIds`. */
+export function pruneFinishedAttempts(queryClient: QueryClient, keptThemeIds: string[]): void {
+  const entries = queryClient.getQueriesData<Attempt>({
+    queryKey: ATTEMPTS_QUERY_KEY,
+    type: 'inactive',
+  });
+  for (const [, attempt] of entries) {
+    if (attempt?.result && !keptThemeIds.includes(attempt.themeId)) {
+      removeCachedAttempt(queryClient, attempt.id);
+    }
+  }
 }
 
 export function cacheAnswer(
@@ -69,5 +106,7 @@ async function updateCachedAttempt(
     // A refetch in progress could overwrite the update with older data.
     await queryClient.cancelQueries({ queryKey });
   }
+  // `setQueryData` takes no `meta`, without which a new attempt would not be persisted.
+  queryClient.setQueryDefaults(ATTEMPTS_QUERY_KEY, { meta: ATTEMPT_META });
   queryClient.setQueryData(queryKey, update);
 }

@@ -2,7 +2,9 @@ import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-quer
 
 import { i18n } from '../../shared/i18n';
 import { showToast } from '../../shared/ui/toast';
+import { pruneFinishedAttempts } from '../attempts/attemptQueries';
 import { useUserStorage } from '../session/userStorageContext';
+import { listSavedThemeIds } from './savedSheets';
 import { SAVED_SHEETS_QUERY_KEY, SHEET_SYNC_QUERY_KEY, SHEETS_QUERY_KEY } from './sheetKeys';
 import { syncSheets } from './syncSheets';
 
@@ -22,6 +24,8 @@ export function useSheetSync(): void {
       await syncSheets(storage, signal).finally(() =>
         queryClient.invalidateQueries({ queryKey: SAVED_SHEETS_QUERY_KEY }),
       );
+      // A withdrawn theme's explanations leave the phone with its sheet.
+      pruneFinishedAttempts(queryClient, await listSavedThemeIds(storage));
       return null;
     },
     staleTime: 0,

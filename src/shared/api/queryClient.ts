@@ -13,6 +13,8 @@ const STORAGE_KEY = 'queries';
 const STALE_TIME_MS = 30_000;
 const DAY_MS = 86_400_000;
 
+type DehydratedQuery = DehydratedState['queries'][number];
+
 export function createQueryClient(): QueryClient {
   // `always` makes a request fail while offline instead of pausing, so that screens can say so.
   return new QueryClient({
@@ -31,7 +33,7 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Repeating a request that needs a subscription would reopen a Paywall that the user closed. */
-function canRefetch(query: Query): boolean {
+export function canRefetch(query: Query): boolean {
   return !hasErrorCode(query.state.error, 'subscription_required');
 }
 
@@ -43,15 +45,20 @@ export async function persistQueries(
   const options = {
     queryClient,
     maxAge: Infinity,
-    dehydrateOptions: { shouldDehydrateQuery: isPersistable },
+    dehydrateOptions: { shouldDehydrateQuery: hasUnexpiredData },
     persister: {
-      restoreClient: () => storage.readValue<PersistedClient>(STORAGE_KEY),
+      restoreClient: async () => {
+        const client = await storage.readValue<PersistedClient>(STORAGE_KEY);
+        return (
+          client && replaceQueries(client, client.clientState.queries.filter(hasUnexpiredData))
+        );
+      },
       removeClient: () => storage.removeValues([STORAGE_KEY]),
       persistClient: (client: PersistedClient) =>
-        storage.writeValue(STORAGE_KEY, {
-          ...client,
-          clientState: { mutations: [], queries: client.clientState.queries.map(compactQuery) },
-        }),
+        storage.writeValue(
+          STORAGE_KEY,
+          replaceQueries(client, client.clientState.queries.map(compactQuery)),
+        ),
     },
   };
   // The server holds everything in this cache, so a storage failure costs only a refetch.
@@ -59,20 +66,23 @@ export async function persistQueries(
 
   return queryClient.getQueryCache().subscribe((event) => {
     const hasSettled = event.type === 'updated' && event.action.type !== 'fetch';
-    if (hasSettled && event.query.meta?.persistDays) {
+    if ((hasSettled || event.type === 'removed') && event.query.meta?.persistDays) {
       persistQueryClientSave(options).catch(console.warn);
     }
   });
 }
 
-function isPersistable({ state, meta }: Query): boolean {
+/** Whether the query has data that is more recent than its `meta.persistDays`. */
+export function hasUnexpiredData({ state, meta }: Query | DehydratedQuery): boolean {
   const maxAgeMs = (meta?.persistDays ?? 0) * DAY_MS;
   return (
     getVisibleData(state) !== undefined && Math.abs(Date.now() - state.dataUpdatedAt) < maxAgeMs
   );
 }
 
-type DehydratedQuery = DehydratedState['queries'][number];
+function replaceQueries(client: PersistedClient, queries: DehydratedQuery[]): PersistedClient {
+  return { ...client, clientState: { mutations: [], queries } };
+}
 
 /** Drops a failed refresh's error and all pages but the first, and marks the data for a refetch. */
 function compactQuery(query: DehydratedQuery): DehydratedQuery {
