@@ -4,7 +4,7 @@ import { createTestContext } from '../../../test/testContext';
 import { deviceStorage } from '../../shared/storage/deviceStorage';
 import { persistUserState } from '../store/persistUserState';
 import { answersQueued } from './answerQueueSlice';
-import { cacheAttempt } from './attemptQueries';
+import { cacheAttempt, findCachedOpenAttempt } from './attemptQueries';
 import { flushAnswerQueue } from './flushAnswerQueue';
 
 function enqueueAnswers({ store }, questionIds, overrides = {}) {
@@ -77,6 +77,11 @@ it.each([
     (handler) => handler.reply(503, buildErrorBody('service_unavailable')),
   ],
   [
+    'a gateway’s own error code',
+    'delayed',
+    (handler) => handler.reply(502, buildErrorBody('BAD_GATEWAY')),
+  ],
+  [
     'a lapsed subscription',
     'locked',
     (handler) => handler.reply(403, buildErrorBody('subscription_required')),
@@ -118,4 +123,15 @@ it('shows the stored answer when another device answered first', async () => {
   await flushAnswerQueue(context);
 
   expect(context.queryClient.getQueryData(['attempts', 'attempt'])).toEqual(storedAttempt);
+});
+
+it('does not resume a refused attempt from the cache', async () => {
+  const context = await createTestContext();
+  await cacheAttempt(context.queryClient, buildAttempt());
+  apiMock.onPost(/answers$/).reply(404, buildErrorBody('not_found'));
+  enqueueAnswers(context, ['q1']);
+
+  await flushAnswerQueue(context);
+
+  expect(findCachedOpenAttempt(context.queryClient, 'quiz')).toBeUndefined();
 });

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { hasErrorCode, isTransientError } from '../../shared/api/ApiError';
+import { hasErrorCode } from '../../shared/api/ApiError';
 import { describeError } from '../../shared/api/describeError';
 import type { AnswerRequest } from '../../shared/api/generated/api.schemas';
 import { finishAttempt, getAttempt, submitAnswer } from '../../shared/api/generated/attempts';
@@ -13,9 +13,12 @@ import {
   type QueueStatus,
   queueStatusChanged,
 } from './answerQueueSlice';
-import { cacheAnswer, cacheAttempt } from './attemptQueries';
+import { cacheAnswer, cacheAttempt, removeCachedAttempt } from './attemptQueries';
 
 type QueueDependencies = { store: AppStore; storage: UserStorage; queryClient: QueryClient };
+
+/** After this long without a response the learner can continue, while the request stays open. */
+const SLOW_REQUEST_THRESHOLD_MS = 3000;
 
 const flushingAttemptIds = new Set<string>();
 
@@ -30,18 +33,26 @@ export async function flushAnswerQueue(dependencies: QueueDependencies): Promise
 }
 
 async function flushAttempt(dependencies: QueueDependencies, id: string): Promise<void> {
-  const { store, storage } = dependencies;
+  const { store, storage, queryClient } = dependencies;
   flushingAttemptIds.add(id);
   try {
     let attempt = store.getState().answerQueue[id];
     while (attempt?.status === 'sending' || attempt?.status === 'delayed') {
       // An answer reaches the phone's storage before it reaches the network.
       await storage.waitForWrites();
-      await sendNextRequest(dependencies, attempt);
+      const timer = setTimeout(
+        () => store.dispatch(queueStatusChanged({ id, status: 'delayed' })),
+        SLOW_REQUEST_THRESHOLD_MS,
+      );
+      await sendNextRequest(dependencies, attempt).finally(() => clearTimeout(timer));
       attempt = store.getState().answerQueue[id];
     }
   } catch (error) {
-    store.dispatch(queueStatusChanged({ id, status: classifyFailure(error) }));
+    const status = classifyFailure(error);
+    store.dispatch(queueStatusChanged({ id, status }));
+    if (status === 'refused') {
+      removeCachedAttempt(queryClient, id);
+    }
   } finally {
     flushingAttemptIds.delete(id);
   }
@@ -78,9 +89,17 @@ async function sendAnswer(
   }
 }
 
+/** Only a definite refusal gives up on the answers. An unexpected failure is retried. */
 function classifyFailure(error: unknown): QueueStatus {
   if (hasErrorCode(error, 'subscription_required')) {
     return 'locked';
   }
-  return isTransientError(error) ? 'delayed' : 'refused';
+  const isRefusal = hasErrorCode(
+    error,
+    'not_found',
+    'validation_failed',
+    'invalid_request',
+    'attempt_incomplete',
+  );
+  return isRefusal ? 'refused' : 'delayed';
 }
