@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, buildErrorBody } from '../../../test/apiMock';
 import { buildAnswer, buildAttempt, buildQuestion } from '../../../test/quizFixtures';
@@ -12,6 +12,24 @@ async function startAttempt(overrides) {
   apiMock.onPost('/attempts').reply(200, buildAttempt(overrides));
   await renderPlayer();
   await screen.findByRole('button', { name: 'Validate' });
+}
+
+const stallResponse = () => new Promise(() => {});
+
+/** Opens the player a second time, with the first attempt in the cache. */
+async function reopenPlayer(replyToStart) {
+  apiMock.onPost('/attempts').replyOnce(200, buildAttempt());
+  apiMock.onPost('/attempts').reply(replyToStart);
+  let playerNavigation;
+  await renderScreen(
+    (props) => {
+      playerNavigation = props.navigation;
+      return <QuizPlayerScreen {...props} />;
+    },
+    { params: { quizId: 'quiz' } },
+  );
+  await screen.findByRole('button', { name: 'Validate' });
+  await act(async () => playerNavigation.replace('Subject', { quizId: 'quiz' }));
 }
 
 async function validateFirstOption() {
@@ -80,6 +98,29 @@ it('saves the answer when the request times out', async () => {
   await validateFirstOption();
 
   expect(await screen.findByText('Answer saved')).toBeOnTheScreen();
+});
+
+it('says that the answer is saved after 3 s without a response', async () => {
+  apiMock.onPost(/answers$/).reply(stallResponse);
+  // The flush of this attempt never ends, so no other test can share its id.
+  await startAttempt({ id: 'stalled' });
+  await validateFirstOption();
+
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+
+  expect(screen.getByText('Answer saved')).toBeOnTheScreen();
+});
+
+it('shows a cached attempt before the server responds', async () => {
+  await reopenPlayer(stallResponse);
+
+  expect(screen.getByRole('heading', { name: 'Stem of q1' })).toBeOnTheScreen();
+});
+
+it('replaces a cached attempt when the server starts another', async () => {
+  await reopenPlayer(() => [200, buildAttempt({ id: 'new', questions: [buildQuestion('q9')] })]);
+
+  expect(await screen.findByRole('heading', { name: 'Stem of q9' })).toBeOnTheScreen();
 });
 
 it('says when the attempt was discarded', async () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAttemptQuery } from '../../features/attempts/attemptQueries';
+import { useAttemptQuery, useCachedOpenAttemptId } from '../../features/attempts/attemptQueries';
 import { useQueueStatus } from '../../features/attempts/useAttemptProgress';
 import { useAttemptStart } from '../../features/attempts/useAttemptStart';
 import { getVisibleData } from '../../shared/api/queries';
@@ -21,12 +21,15 @@ export const QuizPlayerScreen = ({
 }: ScreenProps<'QuizPlayer'>): ReactElement => {
   const { t } = useTranslation();
   const { quizId } = route.params;
-  const { data: attemptId, error, mutate: retryStart } = useAttemptStart(quizId);
+  const { data: startedAttemptId, error, mutate: retryStart } = useAttemptStart(quizId);
+  const cachedAttemptId = useCachedOpenAttemptId(quizId);
+  const attemptId = startedAttemptId ?? cachedAttemptId;
   const isOnline = useIsOnline();
 
-  if (attemptId !== undefined) {
+  if (attemptId !== undefined && !error) {
     return (
       <StartedAttempt
+        key={attemptId}
         attemptId={attemptId}
         quizId={quizId}
         onComplete={() => navigation.replace('Result', { attemptId })}
