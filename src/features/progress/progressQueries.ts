@@ -15,12 +15,15 @@ import {
   sendLearningRecord,
 } from '../../shared/api/generated/progress';
 import { createPagedQueryOptions, MAX_PERSIST_DAYS } from '../../shared/api/queries';
+import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 
+const PROGRESS_QUERY_KEY = ['progress'];
 const PERSISTED_META = { persistDays: MAX_PERSIST_DAYS, dependsOnAttempts: true };
 
 export function useProgressQuery(): UseQueryResult<Progress> {
+  useRefetchOnFocus(PROGRESS_QUERY_KEY);
   return useQuery({
-    queryKey: ['progress', 'totals'],
+    queryKey: [...PROGRESS_QUERY_KEY, 'totals'],
     queryFn: () => getProgress(),
     meta: PERSISTED_META,
   });
@@ -28,7 +31,9 @@ export function useProgressQuery(): UseQueryResult<Progress> {
 
 export function useHistoryQuery(): UseInfiniteQueryResult<HistoryEntry[]> {
   return useInfiniteQuery({
-    ...createPagedQueryOptions(['progress', 'history'], (cursor) => listHistory({ cursor })),
+    ...createPagedQueryOptions([...PROGRESS_QUERY_KEY, 'history'], (cursor) =>
+      listHistory({ cursor }),
+    ),
     meta: PERSISTED_META,
   });
 }
@@ -36,7 +41,7 @@ export function useHistoryQuery(): UseInfiniteQueryResult<HistoryEntry[]> {
 /** Up to 1,000 attempts, so it is loaded on demand and not persisted. */
 export function useScoreTimelineQuery(isEnabled: boolean): UseQueryResult<HistoryEntry[]> {
   return useQuery({
-    queryKey: ['progress', 'timeline'],
+    queryKey: [...PROGRESS_QUERY_KEY, 'timeline'],
     queryFn: () => getScoreTimeline(),
     enabled: isEnabled,
     meta: { dependsOnAttempts: true },

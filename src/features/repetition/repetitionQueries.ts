@@ -18,10 +18,12 @@ import {
   getRepetitionSummary,
   submitRepetitionAnswer,
 } from '../../shared/api/generated/repetition';
+import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 
 const SUMMARY_QUERY_KEY = ['repetitionSummary'];
 
 export function useRepetitionSummaryQuery(): UseQueryResult<RepetitionSummary> {
+  useRefetchOnFocus(SUMMARY_QUERY_KEY);
   return useQuery({
     queryKey: SUMMARY_QUERY_KEY,
     queryFn: () => getRepetitionSummary(),
@@ -34,7 +36,7 @@ export function useRepetitionBatchQuery(): UseQueryResult<RepetitionBatch> {
   return useQuery({
     queryKey: ['repetitionBatch', useId()],
     queryFn: () => getRepetitionBatch(),
-    staleTime: 'static',
+    staleTime: Infinity,
     gcTime: 0,
   });
 }

@@ -9,6 +9,7 @@ import type { SheetMatch, SheetSummary } from '../../shared/api/generated/api.sc
 import { listSheets, searchSheets } from '../../shared/api/generated/sheets';
 import { createPagedQueryOptions } from '../../shared/api/queries';
 import { useIsOnline } from '../../shared/hooks/useIsOnline';
+import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 import type { Refetch } from '../../shared/ui/useRefreshControl';
 import { matchesTitle } from './matchesTitle';
 import { SHEET_SYNC_QUERY_KEY, SHEETS_QUERY_KEY } from './sheetKeys';
@@ -46,6 +47,7 @@ export function useSheetList({ searchText, bookmarkedOnly }: SheetFilter): Sheet
     // An earlier search could quote a sheet that has since been revised or withdrawn.
     gcTime: 0,
   });
+  useRefetchOnFocus(SHEETS_QUERY_KEY);
 
   const isAwaitingServer = !serverQuery.data && Boolean(savedQuery.data?.length);
   return {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, buildErrorBody } from '../../../test/apiMock';
 import { buildAnswer, buildQuestion } from '../../../test/quizFixtures';
@@ -104,4 +104,16 @@ it('skips a question that is no longer due', async () => {
   await validateOption('Option A');
 
   expect(await screen.findByRole('heading', { name: 'Stem of q2' })).toBeOnTheScreen();
+});
+
+it('loads a refused batch once it is invalidated after a purchase', async () => {
+  apiMock.onGet('/repetition/batch').replyOnce(403, buildErrorBody('subscription_required'));
+  const { queryClient } = await renderBatch([buildItem('q1')]);
+  await screen.findByRole('button', { name: 'See plans' });
+
+  await act(() =>
+    queryClient.invalidateQueries({ predicate: ({ state }) => state.error !== null }),
+  );
+
+  expect(await screen.findByRole('heading', { name: 'Stem of q1' })).toBeOnTheScreen();
 });
