@@ -15,11 +15,17 @@ export function describeWeek({
   });
 }
 
-export function describeDuration({ questionCount }: Quiz): string {
-  return i18n.t('quiz.duration', {
-    count: questionCount,
-    minutes: Math.ceil(questionCount / QUESTIONS_PER_MINUTE),
-  });
+/** The number of attempts or, before the first, the quiz's length. */
+export function describeQuiz(
+  { attemptCount, bestScore, questionCount }: Quiz,
+  isShort: boolean,
+): string {
+  const context = isShort ? 'short' : undefined;
+  if (bestScore !== null) {
+    return i18n.t('quiz.attempts', { context, count: attemptCount });
+  }
+  const minutes = Math.ceil(questionCount / QUESTIONS_PER_MINUTE);
+  return i18n.t('quiz.duration', { context, count: questionCount, minutes });
 }
 
 export function describeOpenAttempt({ openAnswerCount, questionCount }: Quiz): string {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../../test/apiMock';
 import {
@@ -13,8 +13,9 @@ import { AnswerReviewScreen } from './AnswerReviewScreen';
 async function renderReview(feedback) {
   const attempt = buildAttempt({ answers: [buildAnswer('q1', feedback)], result: buildResult() });
   apiMock.onGet('/attempts/attempt').reply(200, attempt);
-  await renderScreen(AnswerReviewScreen, { params: { attemptId: 'attempt' } });
+  const context = await renderScreen(AnswerReviewScreen, { params: { attemptId: 'attempt' } });
   await screen.findByRole('heading', { name: 'Stem of q1' });
+  return context;
 }
 
 it('shows the share of learners who chose each option', async () => {
@@ -47,4 +48,13 @@ it('marks a removed question', async () => {
   await renderReview({ answerChange: { currentAnswer: null } });
 
   expect(screen.getByText('This question was removed.')).toBeOnTheScreen();
+});
+
+it('warns that the answers may be outdated when the refresh fails', async () => {
+  const { queryClient } = await renderReview();
+  apiMock.onGet('/attempts/attempt').timeout();
+
+  await act(() => queryClient.refetchQueries({ queryKey: ['attempts'] }));
+
+  expect(await screen.findByText(/whether these answers are still current/)).toBeOnTheScreen();
 });

@@ -6,8 +6,8 @@ import { useAttemptQuery } from '../../features/attempts/attemptQueries';
 import type { ScreenProps } from '../../shared/navigation/routes';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { NavigationBar } from '../../shared/ui/NavigationBar';
-import { OfflineNotice } from '../../shared/ui/OfflineNotice';
 import { QueryView } from '../../shared/ui/QueryView';
+import { SavedCopyNotice } from '../../shared/ui/SavedCopyNotice';
 import { Screen } from '../../shared/ui/Screen';
 import { ScrollContent } from '../../shared/ui/ScrollContent';
 import { QuestionSkeleton } from '../../widgets/quiz/QuestionSkeleton';
@@ -27,7 +27,11 @@ export const AnswerReviewScreen = ({ route }: ScreenProps<'AnswerReview'>): Reac
       >
         {(attempt) => (
           <ScrollContent>
-            <OfflineNotice message={t('quiz.review.offline')} />
+            <SavedCopyNotice
+              message={t('quiz.review.unconfirmedCopy')}
+              error={attemptQuery.error}
+              onRetry={attemptQuery.refetch}
+            />
             {attempt.withdrawn && (
               <EmptyState
                 icon={EyeOff}

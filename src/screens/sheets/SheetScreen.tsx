@@ -8,8 +8,7 @@ import type { ScreenProps } from '../../shared/navigation/routes';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ErrorState } from '../../shared/ui/ErrorState';
 import { NavigationBar } from '../../shared/ui/NavigationBar';
-import { Notice } from '../../shared/ui/Notice';
-import { OfflineNotice } from '../../shared/ui/OfflineNotice';
+import { SavedCopyNotice } from '../../shared/ui/SavedCopyNotice';
 import { Screen } from '../../shared/ui/Screen';
 import { ScrollContent } from '../../shared/ui/ScrollContent';
 import { BookmarkButton } from '../../widgets/sheets/BookmarkButton';
@@ -49,14 +48,11 @@ export const SheetScreen = ({ navigation, route }: ScreenProps<'Sheet'>): ReactE
       />
       {sheet ? (
         <ScrollContent refetch={refetch}>
-          <OfflineNotice message={t('sheets.sheet.unconfirmedCopy')} />
-          {isOnline && error && (
-            <Notice
-              tone="warning"
-              message={t('sheets.sheet.unconfirmedCopy')}
-              action={{ label: t('common.retry'), onPress: refetch }}
-            />
-          )}
+          <SavedCopyNotice
+            message={t('sheets.sheet.unconfirmedCopy')}
+            error={error}
+            onRetry={refetch}
+          />
           <SheetArticle {...sheet} />
           <ThemeLinks themeId={sheet.themeId} themeTitle={sheet.title} />
         </ScrollContent>

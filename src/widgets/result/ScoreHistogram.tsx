@@ -43,6 +43,7 @@ export const ScoreHistogram = ({
       accessible
       role="img"
       aria-label={t('quiz.result.chartSummary', {
+        context: rank ? undefined : 'unranked',
         score: rank?.bestScore,
         counts: buckets.join(', '),
       })}
