@@ -82,6 +82,25 @@ test('spaced repetition', async ({ page }) => {
   await captureScreen(page, 'repetition-result');
 });
 
+test('spaced repetition, more than one batch', async ({ page }) => {
+  const account = await createAccount(page);
+  const themes = SEED_THEMES.slice(0, 2);
+  const questions = themes.flatMap(({ synthesis }) => synthesis);
+  for (const theme of themes) {
+    await completeQuizThroughApi(account, theme, 0);
+  }
+  await account.callApi('POST', '/dev/repetition/advance', { days: 1 });
+  await launchApp(page, account);
+  await pressButton(page, REPETITION_CARD);
+  await answerQuestions(page, questions, Array(9).fill(true));
+  await answerQuestion(page, questions, true);
+  await pressButton(page, 'Finish review');
+  await captureScreen(page, 'repetition-more-due');
+  await pressButton(page, 'Review more');
+  await getText(page, `Question 1 of ${questions.length - 10}`).waitFor();
+  await captureScreen(page, 'repetition-question');
+});
+
 test('spaced repetition, changed answer, loading, empty and offline', async ({ page }) => {
   await launchWithAccount(page, { email: 'learner@posolo.test' });
   await pressButton(page, REPETITION_CARD);
