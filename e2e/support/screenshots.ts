@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { COLOR_SCHEMES } from '../../src/shared/tokens/colors';
 import { expect } from './test';
 
 const VIEWPORTS = [
@@ -7,6 +8,7 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
 ];
 const ANIMATION_TIMEOUT_MS = 550;
+const INSET_TIMEOUT_MS = 100;
 
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
@@ -18,24 +20,55 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 
+const waitForIdleFrame = (page) =>
+  page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })),
+      ),
+  );
+
+/**
+ * The preview's insets follow the viewport, but an open bottom sheet reads them only when its
+ * container's height changes. The second step changes that height once the new insets apply.
+ */
+async function resizeViewport(page, { width, height }) {
+  if (page.viewportSize().height === height) {
+    return;
+  }
+  await page.setViewportSize({ width, height: height + 1 });
+  await page.waitForTimeout(INSET_TIMEOUT_MS);
+  await waitForIdleFrame(page);
+  await page.setViewportSize({ width, height });
+}
+
+/** Waits until no element has the page colour of the other scheme. */
+async function applyColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  const otherScheme = colorScheme === 'dark' ? COLOR_SCHEMES.light : COLOR_SCHEMES.dark;
+  await page.waitForFunction((hexColor) => {
+    // A style declaration converts the colour to the notation of computed styles.
+    const { style } = document.createElement('div');
+    style.backgroundColor = hexColor;
+    return [...document.querySelectorAll('div')].every(
+      (element) => getComputedStyle(element).backgroundColor !== style.backgroundColor,
+    );
+  }, otherScheme.background);
+}
+
 /** Saves the current screen at both sizes in both schemes, and checks it with axe. */
 export async function captureScreen(page, name) {
   for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
+    await resizeViewport(page, viewport);
     await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
     for (const colorScheme of ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
-      await page.evaluate(
-        () =>
-          new Promise((resolve) =>
-            requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })),
-          ),
-      );
+      await applyColorScheme(page, colorScheme);
+      await waitForIdleFrame(page);
       await page.screenshot({
         path: `build/screenshots/${name}.${viewport.width}.${colorScheme}.png`,
       });
     }
   }
-  await page.setViewportSize(VIEWPORTS[0]);
+  await resizeViewport(page, VIEWPORTS[0]);
   expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
 }
