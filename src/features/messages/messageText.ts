@@ -3,12 +3,7 @@ import { i18n } from '../../shared/i18n';
 import type { ConversationSide } from '../../shared/navigation/messageRoutes';
 import { formatRelativeTime } from '../../shared/text/dates';
 
-const MAX_EXACT_COUNT = 99;
-
-/** The server stops counting at 100. */
-export function formatBadgeCount(count: number): string {
-  return count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : String(count);
-}
+export { formatBadgeCount } from '../../shared/text/counts';
 
 export function isOutgoing({ fromStaff }: TrainerMessage, side: ConversationSide): boolean {
   return fromStaff === (side === 'staff');

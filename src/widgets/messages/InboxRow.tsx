@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBadgeCount } from '../../features/messages/messageQueries';
-import { formatBadgeCount } from '../../features/messages/messageText';
+import { formatBadgeCount } from '../../shared/text/counts';
 import { Chip } from '../../shared/ui/Chip';
 import { ListRow } from '../../shared/ui/ListRow';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useBadgeCount } from '../../features/messages/messageQueries';
-import { formatBadgeCount } from '../../features/messages/messageText';
+import { formatBadgeCount } from '../../shared/text/counts';
 import { RADII } from '../../shared/tokens/layout';
 import { createStyleHook } from '../../shared/tokens/useColors';
 import { IconButton } from '../../shared/ui/IconButton';

@@ -4,17 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenReportCountQuery } from '../../features/moderation/moderationQueries';
+import { formatBadgeCount } from '../../shared/text/counts';
 import { Chip } from '../../shared/ui/Chip';
 import { ListRow } from '../../shared/ui/ListRow';
-
-/** The server stops counting just above this. */
-const MAX_EXACT_COUNT = 99;
 
 export const ReportsRow = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useOpenReportCountQuery().data?.count ?? 0;
-  const total = count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : count;
+  const total = formatBadgeCount(count);
 
   return (
     <ListRow
