@@ -97,7 +97,7 @@ fn build_record_mail(
     );
     let attachment = MailAttachment {
         file_name: format!("posolo-learning-record-{issue_date}.csv"),
-        content_type: "text/csv; charset=utf-8".to_owned(),
+        content_type: "text/csv; charset=utf-16".to_owned(),
         content: write_record_csv(rows)?,
     };
     let subject = "Your Posolo learning record".to_owned();
