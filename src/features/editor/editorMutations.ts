@@ -1,9 +1,8 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
-import { isTransientError } from '../../shared/api/ApiError';
+import { hasErrorCode, isTransientError } from '../../shared/api/ApiError';
 import type {
   DraftPart,
-  PublishThemeRequest,
   QuestionImport,
   SetApprovalRequest,
   ThemeDetails,
@@ -15,7 +14,6 @@ import {
   deleteTheme,
   discardChanges,
   parseQuestionImport,
-  publishTheme,
   setApproval,
   updateTheme,
   withdrawTheme,
@@ -28,6 +26,7 @@ import {
   DRAFT_MUTATION_SCOPE,
 } from './editorQueries';
 import { deleteThemeEdits } from './localEdits';
+import { publishDraft } from './publishDraft';
 
 type DraftMutation<Variables> = UseMutationResult<ThemeDraft, Error, Variables>;
 
@@ -80,8 +79,8 @@ export function useApprovalMutation(
   return useDraftMutation(themeId, (request) => setApproval(themeId, part, request));
 }
 
-export function usePublishMutation(themeId: string): DraftMutation<PublishThemeRequest> {
-  return useDraftMutation(themeId, (request) => publishTheme(themeId, request), {
+export function usePublishMutation(draft: ThemeDraft): DraftMutation<{ changeNote?: string }> {
+  return useDraftMutation(draft.theme.id, ({ changeNote }) => publishDraft(draft, changeNote), {
     affectsLearners: true,
   });
 }
@@ -104,7 +103,13 @@ export function useDeleteThemeMutation(themeId: string): UseMutationResult<void,
   const queryClient = useQueryClient();
   return useMutation({
     scope: DRAFT_MUTATION_SCOPE,
-    mutationFn: () => deleteTheme(themeId),
+    mutationFn: () =>
+      deleteTheme(themeId).catch((error: unknown) => {
+        // An unanswered request, or another trainer, can have deleted the theme already.
+        if (!hasErrorCode(error, 'not_found')) {
+          throw error;
+        }
+      }),
     onSuccess: () => {
       deleteThemeEdits(store, themeId);
       return queryClient.invalidateQueries({ queryKey: CALENDAR_QUERY_KEY });

@@ -63,6 +63,25 @@ it('publishes the draft that the trainer saw, not a refreshed one', async () => 
   ]);
 });
 
+it('confirms a publication whose first response was lost', async () => {
+  await renderEditor(ThemeEditorScreen);
+  const publishedDraft = buildThemeDraft({ theme: { status: 'published', isReleased: true } });
+  apiMock.onGet(DRAFT_PATH).reply(200, publishedDraft);
+  apiMock.onPost(`${DRAFT_PATH}/publish`).reply(409, buildErrorBody('edit_conflict'));
+
+  await userEvent.press(getButton('Publish now'));
+
+  expect(await screen.findByText('Theme published')).toBeOnTheScreen();
+});
+
+it('does not offer to schedule a released theme when the phone’s date is behind', async () => {
+  const theme = { ...REVISION.theme, weekStart: '2199-01-07' };
+
+  await renderEditor(ThemeEditorScreen, { draft: { ...REVISION, theme } });
+
+  expect(getButton('Publish now')).toBeOnTheScreen();
+});
+
 it('links a released theme to its question statistics', async () => {
   const { navigationActions } = await renderEditor(ThemeEditorScreen, { draft: REVISION });
 
@@ -76,6 +95,16 @@ it('links a released theme to its question statistics', async () => {
 
 it('deletes a draft after confirmation', async () => {
   apiMock.onDelete(DRAFT_PATH).reply(204);
+  await renderEditor(ThemeEditorScreen);
+
+  await userEvent.press(getButton('Delete draft'));
+  await userEvent.press(getButton('Delete'));
+
+  expect(await screen.findByText('Draft deleted')).toBeOnTheScreen();
+});
+
+it('confirms the deletion of a draft that is already deleted', async () => {
+  apiMock.onDelete(DRAFT_PATH).reply(404, buildErrorBody('not_found'));
   await renderEditor(ThemeEditorScreen);
 
   await userEvent.press(getButton('Delete draft'));

@@ -25,12 +25,13 @@ type PublishFormProps = { initialDraft: ThemeDraft; onClose: () => void };
 /** Publishes the draft as it was when the form opened, whatever a later refresh brings. */
 export const PublishForm = ({ initialDraft, onClose }: PublishFormProps): ReactElement => {
   const { t } = useTranslation();
-  const [{ theme, digest, states }] = useState(initialDraft);
+  const [draft] = useState(initialDraft);
+  const { theme, states } = draft;
   const [changeNote, setChangeNote] = useDraft(`editor.changeNote.${theme.id}`);
   const [isValidated, setIsValidated] = useState(false);
-  const publishMutation = usePublishMutation(theme.id);
+  const publishMutation = usePublishMutation(draft);
 
-  const timing = isFuture(parseISO(theme.weekStart)) ? 'later' : 'now';
+  const timing = !theme.isReleased && isFuture(parseISO(theme.weekStart)) ? 'later' : 'now';
   const isRevision = theme.status !== 'draft';
   const changedParts = DRAFT_PARTS.filter((part) => !states[part].isPublished);
   const noteError = isRevision ? validateLength(changeNote, TEXT_LIMITS.ChangeNote) : undefined;
@@ -41,12 +42,12 @@ export const PublishForm = ({ initialDraft, onClose }: PublishFormProps): ReactE
       return;
     }
     publishMutation.mutate(
-      { digest, changeNote: isRevision ? changeNote : undefined },
+      { changeNote: isRevision ? changeNote : undefined },
       {
-        onSuccess: (draft) => {
+        onSuccess: ({ theme: { isReleased } }) => {
           onClose();
           setChangeNote('');
-          showToast(t(`editor.publish.${draft.theme.isReleased ? 'now' : 'later'}.done`));
+          showToast(t(`editor.publish.${isReleased ? 'now' : 'later'}.done`));
         },
         onError: (error) => {
           if (hasErrorCode(error, 'edit_conflict', 'publish_blocked')) {
