@@ -19,6 +19,8 @@ it.each([
   ['marks an empty first line', 'bulletedList', '«»\nTwo', '- «»\nTwo'],
   ['unmarks a marked line', 'heading', '## Dos«»ing', 'Dosing«»'],
   ['numbers each selected line', 'numberedList', '- «One\n- Two»', '1. One\n2. Two«»'],
+  ['skips selected blank lines', 'numberedList', '«One\n\nTwo»', '1. One\n\n2. Two«»'],
+  ['ignores a selected final line break', 'heading', '«One\n»Two', '## One«»\nTwo'],
   ['keeps a minus sign', 'bulletedList', '-2 SD«»', '- -2 SD«»'],
   ['starts an empty text with a block', 'table', '«»', '| «Column» | Column |\n|---|---|\n|  |  |'],
   [

@@ -46,15 +46,20 @@ function toggleInlineMarkers(
 
 function toggleLineMarkers(
   { text, selection }: EditedText,
-  getMarker: (lineIndex: number) => string,
+  getMarker: (itemIndex: number) => string,
 ): EditedText {
   const start = text.slice(0, selection.start).lastIndexOf('\n') + 1;
-  const end = findLineEnd(text, selection.end);
+  // Selecting a paragraph also selects its line break, which must not mark the following line.
+  const selectedLength = text.slice(selection.start, selection.end).trimEnd().length;
+  const end = findLineEnd(text, selection.start + selectedLength);
   const lines = text.slice(start, end).split('\n');
-  const isMarked = lines.every((line, index) => line.startsWith(getMarker(index)));
-  const newLines = lines.map(
-    (line, index) => (isMarked ? '' : getMarker(index)) + line.replace(LINE_MARKER_PATTERN, ''),
-  );
+  const isItem = (line: string): boolean => line !== '' || lines.length === 1;
+  const isMarked = lines.filter(isItem).every((line, index) => line.startsWith(getMarker(index)));
+  let itemIndex = 0;
+  const newLines = lines.map((line) => {
+    const marker = isItem(line) && !isMarked ? getMarker(itemIndex++) : '';
+    return marker + line.replace(LINE_MARKER_PATTERN, '');
+  });
   return joinAroundSelection(text.slice(0, start) + newLines.join('\n'), '', text.slice(end));
 }
 
