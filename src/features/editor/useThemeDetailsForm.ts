@@ -20,10 +20,10 @@ export type ThemeDetailsFormState = {
 
 /** The fields that the trainer has changed survive navigation and a restart. */
 export function useThemeDetailsForm(
-  themeId: string | undefined,
+  draftKey: string,
   initialValues: ThemeDetailsValues,
 ): ThemeDetailsFormState {
-  const [json, setJson] = useDraft(`editor.details.${themeId ?? 'new'}`);
+  const [json, setJson] = useDraft(`editor.details.${draftKey}`);
   const [isValidated, setIsValidated] = useState(false);
   const changedValues: Partial<ThemeDetails> = json === '' ? {} : JSON.parse(json);
   const { title, category, weekStart } = { ...initialValues, ...changedValues };

@@ -12,10 +12,12 @@ import { ThemeDetailsForm } from '../../widgets/editor/ThemeDetailsForm';
 export const NewThemeScreen = ({ navigation, route }: ScreenProps<'NewTheme'>): ReactElement => {
   const { t } = useTranslation();
   const createMutation = useCreateThemeMutation();
-  const form = useThemeDetailsForm(undefined, {
+  const { weekStart } = route.params;
+  // With a shared key, the week of an abandoned form would override `weekStart`.
+  const form = useThemeDetailsForm(weekStart ?? 'new', {
     title: '',
     category: 'drugClass',
-    weekStart: route.params.weekStart,
+    weekStart,
   });
 
   const openTheme = ({ theme }: ThemeDraft): void => {
