@@ -70,6 +70,7 @@ const ImportSteps = ({ editor, kind, onAdded }: ImportStepsProps): ReactElement 
           placeholder={t('editor.import.example')}
           hint={t('editor.import.hint')}
           minLineCount={10}
+          readOnly={importMutation.isPending}
           value={text}
           onChangeText={setText}
         />
