@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { DraftContents, DraftPart, ThemeDraft } from '../../shared/api/generated/api.schemas';
@@ -37,7 +38,13 @@ export function useThemeEditor(themeId: string): {
   const store = useAppStore();
   const queryClient = useQueryClient();
   const query = useThemeDraftQuery(themeId);
-  const edits = useAppSelector(selectLocalEdits).filter((edit) => edit.themeId === themeId);
+  const isFocused = useIsFocused();
+  // An unfocused screen keeps its last edits, so that a keystroke renders only the focused screen.
+  const localEdits = useAppSelector(
+    selectLocalEdits,
+    (previous, next) => !isFocused || previous === next,
+  );
+  const edits = localEdits.filter((edit) => edit.themeId === themeId);
   // Unsaved text stays readable after another trainer deletes the theme.
   const draft = edits.length > 0 ? query.data : getVisibleData(query);
   if (!draft) {
