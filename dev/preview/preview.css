@@ -4,11 +4,6 @@
 }
 
 @font-face {
-  font-family: Inter-Italic;
-  src: url('../../assets/fonts/Inter-Italic.ttf');
-}
-
-@font-face {
   font-family: Inter-Medium;
   src: url('../../assets/fonts/Inter-Medium.ttf');
 }
