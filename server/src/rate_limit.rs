@@ -2,11 +2,23 @@
 
 use std::{fmt::Display, time::Duration};
 
+use anyhow::Context;
 use aws_lc_rs::digest::{SHA256, digest};
 use base64::{Engine, prelude::BASE64_STANDARD_NO_PAD};
 use sqlx::{PgPool, PgTransaction};
+use tokio::sync::Semaphore;
 
 use crate::error::{ApiError, ApiResult};
+
+/// Requests from one network wait for the same advisory lock. All but two of them wait here
+/// instead, where they hold no pool connection.
+static CONNECTION_PERMITS: Semaphore = Semaphore::const_new(2);
+
+/// The commit does not wait for the disk. A database crash loses only the latest counts.
+const BEGIN_WITH_ASYNCHRONOUS_COMMIT: &str = "BEGIN; SET LOCAL synchronous_commit = off";
+
+/// A limit and the subject that it counts.
+pub type Quota = (RateLimit, String);
 
 pub struct RateLimit {
     pub name: &'static str,
@@ -55,24 +67,37 @@ impl RateLimit {
         Ok(())
     }
 
-    /// Gives back one request that [`Self::consume_quota`] has counted and committed.
-    pub async fn restore_quota(&self, pool: &PgPool, subject: impl Display) -> sqlx::Result<()> {
-        sqlx::query!(
-            "DELETE FROM rate_limit_events
-             WHERE ctid = (SELECT ctid FROM rate_limit_events WHERE key = $1
-                           ORDER BY expires_at DESC LIMIT 1 FOR UPDATE SKIP LOCKED)",
-            self.build_key(subject),
-        )
-        .execute(pool)
-        .await?;
-        Ok(())
-    }
-
     /// Holds a digest of `subject`, which can be an email address or an IP address.
     fn build_key(&self, subject: impl Display) -> String {
         let subject_digest = digest(&SHA256, subject.to_string().as_bytes());
         format!("{}:{}", self.name, BASE64_STANDARD_NO_PAD.encode(subject_digest))
     }
+}
+
+/// Counts one request against every quota, or against none if one of them is exhausted.
+pub async fn consume_quotas(pool: &PgPool, quotas: &[Quota]) -> ApiResult<()> {
+    let _permit = CONNECTION_PERMITS.acquire().await.context("cannot acquire a quota permit")?;
+    let mut transaction = pool.begin_with(BEGIN_WITH_ASYNCHRONOUS_COMMIT).await?;
+    for (limit, subject) in quotas {
+        limit.consume_quota(&mut transaction, subject).await?;
+    }
+    Ok(transaction.commit().await?)
+}
+
+/// Reverts one call of [`consume_quotas`].
+pub async fn restore_quotas(pool: &PgPool, quotas: &[Quota]) -> sqlx::Result<()> {
+    let mut transaction = pool.begin_with(BEGIN_WITH_ASYNCHRONOUS_COMMIT).await?;
+    for (limit, subject) in quotas {
+        sqlx::query!(
+            "DELETE FROM rate_limit_events
+             WHERE ctid = (SELECT ctid FROM rate_limit_events WHERE key = $1
+                           ORDER BY expires_at DESC LIMIT 1 FOR UPDATE SKIP LOCKED)",
+            limit.build_key(subject),
+        )
+        .execute(&mut *transaction)
+        .await?;
+    }
+    transaction.commit().await
 }
 
 pub async fn purge_expired_events(pool: &PgPool) -> sqlx::Result<()> {

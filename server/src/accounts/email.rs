@@ -14,11 +14,12 @@ use crate::{
     auth::{
         access::AuthenticatedUser,
         credentials::{CurrentPassword, EmailAddress, create_email_taken_error},
-        limits::{self, consume_quotas},
+        limits,
     },
     error::{ApiResult, ConstraintResult},
     http::extract::ValidJson,
     mail::notices::{AccountNotice, enqueue_notice},
+    rate_limit::consume_quotas,
     state::AppState,
 };
 

@@ -13,13 +13,14 @@ use crate::{
         access::AuthenticatedUser,
         client_network::ClientNetwork,
         credentials::{CurrentPassword, EmailAddress, NewPassword},
-        limits::{self, consume_quotas, verify_password_within_quotas},
+        limits::{self, verify_password_within_quotas},
         passwords::hash_password,
         sessions::{SessionTokens, create_deleted_account_error, create_session},
     },
     error::{ApiError, ApiResult, ErrorCode},
     http::extract::ValidJson,
     mail::notices::{AccountNotice, enqueue_notice},
+    rate_limit::consume_quotas,
     state::AppState,
 };
 

@@ -6,7 +6,10 @@ use std::time::Duration;
 use sqlx::PgPool;
 
 use super::{credentials::CurrentPassword, passwords::verify_password};
-use crate::{error::ApiResult, rate_limit::RateLimit};
+use crate::{
+    error::ApiResult,
+    rate_limit::{Quota, RateLimit, consume_quotas, restore_quotas},
+};
 
 const QUARTER_HOUR: Duration = Duration::from_mins(15);
 const HOUR: Duration = Duration::from_hours(1);
@@ -30,18 +33,6 @@ pub const CODES_PER_RECIPIENT: RateLimit =
 pub const EMAIL_CHANGES_PER_USER: RateLimit =
     RateLimit { name: "email_change_user", max_count: 10, window: HOUR };
 
-/// A limit and the subject that it counts.
-type Quota = (RateLimit, String);
-
-/// Counts one request against every quota, or against none if one of them is exhausted.
-pub async fn consume_quotas(pool: &PgPool, quotas: &[Quota]) -> ApiResult<()> {
-    let mut transaction = pool.begin().await?;
-    for (limit, subject) in quotas {
-        limit.consume_quota(&mut transaction, subject).await?;
-    }
-    Ok(transaction.commit().await?)
-}
-
 /// Only a mismatch stays counted. Counting comes first so that parallel guesses cannot exceed it.
 pub async fn verify_password_within_quotas(
     pool: &PgPool,
@@ -52,9 +43,7 @@ pub async fn verify_password_within_quotas(
     consume_quotas(pool, quotas).await?;
     let password_matches = verify_password(password.0, stored_hash).await?;
     if password_matches {
-        for (limit, subject) in quotas {
-            limit.restore_quota(pool, subject).await?;
-        }
+        restore_quotas(pool, quotas).await?;
     }
     Ok(password_matches)
 }

@@ -6,7 +6,7 @@ use utoipa::ToSchema;
 use super::{
     client_network::ClientNetwork,
     credentials::{CurrentPassword, EmailAddress, NewPassword, create_email_taken_error},
-    limits::{self, consume_quotas, verify_password_within_quotas},
+    limits::{self, verify_password_within_quotas},
     passwords::hash_password,
     sessions::{SessionTokens, create_session, revoke_session, rotate_refresh_token},
     tokens::TokenKind,
@@ -14,6 +14,7 @@ use super::{
 use crate::{
     error::{ApiError, ApiResult, ConstraintResult, ErrorCode},
     http::extract::ValidJson,
+    rate_limit::consume_quotas,
     state::AppState,
 };
 

@@ -10,8 +10,12 @@ use super::{
     record::{read_database_time, record_snapshot},
 };
 use crate::{
-    auth::access::ApprovedUser, define_text, error::ApiResult, http::extract::ValidJson,
-    rate_limit::RateLimit, state::AppState,
+    auth::access::ApprovedUser,
+    define_text,
+    error::ApiResult,
+    http::extract::ValidJson,
+    rate_limit::{RateLimit, consume_quotas},
+    state::AppState,
 };
 
 /// Keeps one account from exhausting the stores' API quotas.
@@ -59,9 +63,7 @@ pub async fn verify_receipt(
     ValidJson(request): ValidJson<StoreReceipt>,
 ) -> ApiResult<Json<ReceiptVerification>> {
     let verifier = state.services.stores.get_verifier(request.store)?;
-    let mut transaction = state.pool.begin().await?;
-    RECEIPT_LIMIT.consume_quota(&mut transaction, user.id).await?;
-    transaction.commit().await?;
+    consume_quotas(&state.pool, &[(RECEIPT_LIMIT, user.id.to_string())]).await?;
 
     let requested_at = read_database_time(&state.pool).await?;
     let outcome = match verifier.verify_receipt(request.receipt.as_str()).await? {

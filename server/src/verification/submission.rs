@@ -17,9 +17,9 @@ use crate::{
         model::{DisplayName, Profession},
         profile::{Account, load_account},
     },
-    auth::{access::AuthenticatedUser, limits::consume_quotas},
+    auth::access::AuthenticatedUser,
     error::{ApiError, ApiResult, ErrorCode},
-    rate_limit::RateLimit,
+    rate_limit::{RateLimit, consume_quotas},
     state::AppState,
 };
 

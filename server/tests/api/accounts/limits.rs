@@ -48,6 +48,23 @@ async fn concurrent_logins_to_an_unknown_email_have_the_same_limit(pool: PgPool)
 }
 
 #[sqlx::test(migrations = false)]
+async fn logins_that_wait_for_one_quota_do_not_exhaust_the_pool(pool: PgPool) {
+    let (server, user) = set_up_account(pool.clone()).await;
+    let login_count = 2 * pool.options().get_max_connections() as usize;
+    let mut lock = pool.begin().await.unwrap();
+    limits::LOGIN_FAILURES_PER_NETWORK.consume_quota(&mut lock, LOOPBACK_ADDRESS).await.unwrap();
+
+    let (_, response) = tokio::join!(fail_logins(&server, NEW_EMAIL, login_count), async {
+        wait_for_blocked_statement(&pool).await;
+        let response = user.get("/account").await;
+        lock.rollback().await.unwrap();
+        response
+    });
+
+    assert_eq!(response.status, 200);
+}
+
+#[sqlx::test(migrations = false)]
 async fn successful_logins_are_not_counted(pool: PgPool) {
     let (server, user) = set_up_account(pool).await;
     fail_logins(&server, &user.email, 9).await;
