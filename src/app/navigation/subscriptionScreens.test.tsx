@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { focusManager, useQuery } from '@tanstack/react-query';
-import { act, renderAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 
 import { FakeBilling } from '../../../dev/fakes/FakeBilling';
@@ -12,12 +12,12 @@ import { useAccessDenialHandler } from '../../features/account/useAccessDenialHa
 import { sendRequest } from '../../shared/api/client';
 import { Stack, STACK_OPTIONS } from './stack';
 import { subscriptionScreens } from './subscriptionScreens';
+import { pressButton } from '../../../test/formActions';
 
 const navigation = createNavigationContainerRef();
 
 const listRouteNames = () => navigation.getRootState().routes.map(({ name }) => name);
 const fetchGatedText = () => sendRequest({ url: '/gated' });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 const GatedScreen = () => {
   const { data } = useQuery({ queryKey: ['gated'], queryFn: fetchGatedText });
@@ -49,6 +49,7 @@ async function renderAfterLapse() {
     </TestProviders>,
   );
   await screen.findByText('Keep your practice up to date');
+  return server;
 }
 
 it('reloads the refused screen after a purchase', async () => {
@@ -90,4 +91,14 @@ it('replaces the screen under the Paywall when the destination asks for it', asy
   await pressButton('Buy yearly plan');
 
   await waitFor(() => expect(listRouteNames()).toEqual(['Destination']));
+});
+
+it('opens the destination without a purchase if the subscription was renewed elsewhere', async () => {
+  const server = await renderAfterLapse();
+  await pressButton('Close');
+  server.access = 'full';
+
+  await act(async () => navigation.navigate('Paywall', { destination: { name: 'Destination' } }));
+
+  await waitFor(() => expect(listRouteNames()).toEqual(['Gated', 'Destination']));
 });

@@ -6,17 +6,22 @@ import { MAX_PERSIST_DAYS } from '../../shared/api/queries';
 import type { Billing, StorePlan } from '../../shared/services/Billing';
 import { accountQuery } from '../account/accountQuery';
 import { hasEnded } from './subscriptionRules';
+import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 
 export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
 
 /** `data` is null for an account that has never subscribed. */
 export function useSubscriptionQuery(): UseQueryResult<Subscription | null> {
+  useRefetchOnFocus(SUBSCRIPTION_QUERY_KEY);
   return useQuery({
     queryKey: SUBSCRIPTION_QUERY_KEY,
     queryFn: async ({ client }) => {
       const { subscription } = await getCurrentSubscription();
       if (subscription && hasEnded(subscription)) {
         markAccountLapsed(client);
+      } else if (subscription && client.getQueryData(accountQuery.queryKey)?.access !== 'full') {
+        // A recovered payment or a purchase on another phone has restored access.
+        client.prefetchQuery({ ...accountQuery, staleTime: 0 });
       }
       return subscription;
     },
@@ -26,11 +31,11 @@ export function useSubscriptionQuery(): UseQueryResult<Subscription | null> {
   });
 }
 
-/** Corrects a cached account that still has full access, for which the Paywall closes at once. */
+/** Corrects a cached learner who still has full access, for whom the Paywall closes at once. */
 export function markAccountLapsed(queryClient: QueryClient): void {
   const { queryKey } = accountQuery;
   const account = queryClient.getQueryData(queryKey);
-  if (account?.access === 'full') {
+  if (account?.role === 'learner' && account.access === 'full') {
     queryClient.setQueryData(queryKey, { ...account, access: 'lapsed' });
     queryClient.invalidateQueries({ queryKey, exact: true });
   }

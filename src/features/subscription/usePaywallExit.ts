@@ -1,14 +1,17 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { PaywallDestination } from '../../shared/navigation/subscriptionRoutes';
-import { useAccount } from '../account/accountQuery';
+import { accountQuery } from '../account/accountQuery';
 
 /** Closes the Paywall as soon as the account has full access, and opens `destination`. */
 export function usePaywallExit(destination: PaywallDestination | undefined): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const hasFullAccess = useAccount().access === 'full';
+  // A learner whose subscription the cached account predates must not be asked to pay again.
+  const { data: account } = useQuery({ ...accountQuery, refetchOnMount: 'always' });
+  const hasFullAccess = account?.access === 'full';
 
   const exitPaywall = useEffectEvent(() => {
     navigation.goBack();

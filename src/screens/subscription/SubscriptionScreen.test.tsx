@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { apiMock } from '../../../test/apiMock';
@@ -6,6 +6,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { buildSubscription, mockSubscription } from '../../../test/subscriptionFixtures';
 import { accountQuery } from '../../features/account/accountQuery';
 import { SubscriptionScreen } from './SubscriptionScreen';
+import { buildAccount } from '../../../test/accountFixtures';
 
 it('opens the store’s page from Manage subscription', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
@@ -41,6 +42,15 @@ it('removes full access from the cached account once the subscription has ended'
   await screen.findByText('Refunded');
 
   expect(queryClient.getQueryData(accountQuery.queryKey).access).toBe('lapsed');
+});
+
+it('restores full access to the cached account once the subscription is active again', async () => {
+  mockSubscription(buildSubscription());
+  apiMock.onGet('/account').reply(200, buildAccount());
+
+  const { queryClient } = await renderScreen(SubscriptionScreen, { account: { access: 'lapsed' } });
+
+  await waitFor(() => expect(queryClient.getQueryData(accountQuery.queryKey).access).toBe('full'));
 });
 
 it('recovers from a failed load with Retry', async () => {
