@@ -5,6 +5,7 @@ import {
   changePassword,
   confirmEmailChange,
   deleteAccount,
+  getAccount,
   requestEmailChange,
   updateProfile,
 } from '../../shared/api/generated/accounts';
@@ -20,6 +21,7 @@ import { i18n } from '../../shared/i18n';
 import { showErrorToast, showToast } from '../../shared/ui/toast';
 import { accountQuery } from '../account/accountQuery';
 import { useSignOut } from '../session/useSignOut';
+import { normalizeEmail } from './validation';
 
 export function useProfileMutation(): UseMutationResult<Account, Error, ProfileUpdate> {
   const queryClient = useQueryClient();
@@ -37,14 +39,20 @@ export function useEmailCodeMutation(): UseMutationResult<unknown, Error, EmailC
   return useMutation({ mutationFn: (request) => requestEmailChange(request) });
 }
 
-export function useEmailChangeMutation(): UseMutationResult<
-  Account,
-  Error,
-  EmailChangeConfirmation
-> {
+export function useEmailChangeMutation(
+  newEmail: string,
+): UseMutationResult<Account, Error, EmailChangeConfirmation> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (request) => confirmEmailChange(request),
+    mutationFn: (request) =>
+      confirmEmailChange(request).catch(async (error) => {
+        // A retry after a lost response finds the code used and the address already changed.
+        const account = hasErrorCode(error, 'invalid_code') ? await getAccount() : undefined;
+        if (account?.email !== normalizeEmail(newEmail)) {
+          throw error;
+        }
+        return account;
+      }),
     onSuccess: (account) => queryClient.setQueryData(accountQuery.queryKey, account),
   });
 }

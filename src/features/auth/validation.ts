@@ -8,6 +8,11 @@ const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 const CODE_DIGIT_COUNT = TEXT_LIMITS.EmailCode.maxLength;
 const CODE_PATTERN = new RegExp(`^\\d{${CODE_DIGIT_COUNT}}$`);
 
+/** The spelling in which the server stores an address. */
+export function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
 export function validateEmail(email: string): string | undefined {
   return EMAIL_PATTERN.test(email.trim())
     ? validateLength(email, TEXT_LIMITS.EmailAddress)
@@ -15,7 +20,7 @@ export function validateEmail(email: string): string | undefined {
 }
 
 export function validateNewEmail(email: string, currentEmail: string): string | undefined {
-  return email.trim().toLowerCase() === currentEmail
+  return normalizeEmail(email) === currentEmail
     ? i18n.t('auth.emailChange.unchanged')
     : validateEmail(email);
 }

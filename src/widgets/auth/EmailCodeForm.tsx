@@ -21,7 +21,7 @@ export const EmailCodeForm = ({ request, onEditAddress }: EmailCodeFormProps): R
   const navigation = useNavigation();
   const codeMutation = useEmailCodeMutation();
   const form = useForm({ defaultValues: { code: '' } });
-  const submission = useFormSubmission(form, useEmailChangeMutation(), {
+  const submission = useFormSubmission(form, useEmailChangeMutation(request.newEmail), {
     errorFields: { invalid_code: 'code' },
     onSuccess: () => {
       showToast(t('auth.emailChange.done'));
