@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useAccount } from '../../features/account/accountQuery';
 import { useAccountDeletionMutation } from '../../features/auth/accountMutations';
@@ -27,7 +27,11 @@ export const DeleteAccountScreen = (): ReactElement => {
   const submission = useFormSubmission(form, useAccountDeletionMutation(), {
     errorFields: { incorrect_password: 'password' },
   });
-  const openDialog = form.handleSubmit(() => setIsDialogOpen(true));
+  const openDialog = form.handleSubmit(() => {
+    // The keyboard would cover the dialog's buttons.
+    Keyboard.dismiss();
+    setIsDialogOpen(true);
+  });
 
   const confirmDeletion = (): void => {
     setIsDialogOpen(false);
