@@ -41,7 +41,7 @@ export const UploadProgress = ({ progress }: { progress: number }): ReactElement
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
     container: { gap: 6, paddingHorizontal: SPACING.card },
-    captions: { flexDirection: 'row', justifyContent: 'space-between' },
+    captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
     track: { borderRadius: RADII.full, backgroundColor: colors.track },
     fill: { height: 6, borderRadius: RADII.full, backgroundColor: colors.accent },
   }),

@@ -49,10 +49,10 @@ const Step = ({ icon, color, title, children }: StepProps): ReactElement => {
   return (
     <View accessible style={styles.step}>
       <Icon icon={icon} color={color} />
-      <AppText variant="labelMedium" style={styles.title}>
-        {title}
-      </AppText>
-      {children}
+      <View style={styles.text}>
+        <AppText variant="labelMedium">{title}</AppText>
+        {children}
+      </View>
     </View>
   );
 };
@@ -66,7 +66,14 @@ const useStyles = createStyleHook((colors) =>
       backgroundColor: colors.surfaceMuted,
     },
     step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-    title: { flex: 1 },
+    text: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: SPACING.gap,
+    },
     connector: {
       width: 2,
       height: 14,
