@@ -4,6 +4,7 @@ import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/renderScreen';
 import { answersQueued } from '../../features/attempts/answerQueueSlice';
 import { SignOutControl } from './SignOutControl';
+import { draftChanged } from '../../features/drafts/draftsSlice';
 
 const SignOutRow = () => <SignOutControl appearance="row" />;
 
@@ -21,7 +22,7 @@ async function signOutWithUnsentAnswer() {
   return session;
 }
 
-it('signs out at once when every answer is sent', async () => {
+it('signs out at once when nothing would be lost', async () => {
   const { session } = await renderScreen(SignOutRow);
 
   await pressButton('Sign out');
@@ -34,6 +35,15 @@ it('warns first when an answer is unsent', async () => {
 
   expect(screen.getByText('Some answers aren’t sent yet')).toBeOnTheScreen();
   expect(session.getTokens()).not.toBeNull();
+});
+
+it('warns first when a draft exists', async () => {
+  const { store } = await renderScreen(SignOutRow);
+  await act(async () => store.dispatch(draftChanged({ key: 'reply', text: 'Unsent' })));
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText('You have drafts on this phone')).toBeOnTheScreen();
 });
 
 it('signs out once the warning is confirmed', async () => {

@@ -9,14 +9,18 @@ import { ConfirmDialog } from '../../shared/ui/ConfirmDialog';
 import { ListRow } from '../../shared/ui/ListRow';
 import { TextButton } from '../../shared/ui/TextButton';
 
-/** Signs out, after a warning if that would erase unsent answers. */
+/** Signs out, after a warning if that would erase unsent answers or drafts. */
 export const SignOutControl = ({ appearance }: { appearance: 'row' | 'link' }): ReactElement => {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const hasUnsentAnswers = useAppSelector(selectHasUnsentAnswers);
+  const hasDrafts = useAppSelector(({ drafts }) =>
+    Object.values(drafts).some((text) => text.trim() !== ''),
+  );
   const [isWarningOpen, setIsWarningOpen] = useState(false);
   const label = t('auth.signOut.label');
-  const requestSignOut = hasUnsentAnswers ? () => setIsWarningOpen(true) : signOut;
+  const warning = hasUnsentAnswers ? 'unsentAnswers' : 'drafts';
+  const requestSignOut = hasUnsentAnswers || hasDrafts ? () => setIsWarningOpen(true) : signOut;
 
   return (
     <>
@@ -27,8 +31,8 @@ export const SignOutControl = ({ appearance }: { appearance: 'row' | 'link' }): 
       )}
       <ConfirmDialog
         isOpen={isWarningOpen}
-        title={t('auth.signOut.warningTitle')}
-        message={t('auth.signOut.warningMessage')}
+        title={t(`auth.signOut.${warning}.title`)}
+        message={t(`auth.signOut.${warning}.message`)}
         confirmLabel={t('auth.signOut.confirm')}
         onConfirm={signOut}
         onCancel={() => setIsWarningOpen(false)}
