@@ -19,7 +19,7 @@ import type {
 } from '../../shared/api/generated/api.schemas';
 import { i18n } from '../../shared/i18n';
 import { showErrorToast, showToast } from '../../shared/ui/toast';
-import { accountQuery } from '../account/accountQuery';
+import { cacheAccount } from '../account/cacheAccount';
 import { useSignOut } from '../session/useSignOut';
 import { normalizeEmail } from './validation';
 
@@ -27,7 +27,7 @@ export function useProfileMutation(): UseMutationResult<Account, Error, ProfileU
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (request) => updateProfile(request),
-    onSuccess: (account) => queryClient.setQueryData(accountQuery.queryKey, account),
+    onSuccess: (account) => cacheAccount(queryClient, account),
   });
 }
 
@@ -53,7 +53,7 @@ export function useEmailChangeMutation(
         }
         return account;
       }),
-    onSuccess: (account) => queryClient.setQueryData(accountQuery.queryKey, account),
+    onSuccess: (account) => cacheAccount(queryClient, account),
   });
 }
 

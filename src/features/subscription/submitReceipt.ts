@@ -8,6 +8,7 @@ import { i18n } from '../../shared/i18n';
 import type { Billing } from '../../shared/services/Billing';
 import { showToast } from '../../shared/ui/toast';
 import { accountQuery } from '../account/accountQuery';
+import { cacheAccount } from '../account/cacheAccount';
 import { SUBSCRIPTION_QUERY_KEY } from './subscriptionQueries';
 
 /** Has the server verify a receipt. After any failure the purchase stays unfinished in the store. */
@@ -16,17 +17,13 @@ export async function submitReceipt(
   queryClient: QueryClient,
   receipt: StoreReceipt,
 ): Promise<ReceiptOutcome> {
-  const { queryKey } = accountQuery;
-  const wasLocked = queryClient.getQueryData(queryKey)?.access !== 'full';
+  const wasLocked = queryClient.getQueryData(accountQuery.queryKey)?.access !== 'full';
   const { outcome } = await verifyReceipt(receipt);
   if (outcome === 'pending') {
     return outcome;
   }
 
-  const account = await getAccount();
-  // Closing the store's sheet starts a refetch, whose response can predate the verification.
-  await queryClient.cancelQueries({ queryKey, exact: true });
-  queryClient.setQueryData(queryKey, account);
+  await cacheAccount(queryClient, await getAccount());
   queryClient.invalidateQueries({ queryKey: SUBSCRIPTION_QUERY_KEY });
   if (outcome === 'entitled' && wasLocked) {
     showToast(i18n.t('subscription.activated'));

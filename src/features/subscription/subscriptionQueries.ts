@@ -3,10 +3,10 @@ import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react
 import type { Subscription } from '../../shared/api/generated/api.schemas';
 import { getCurrentSubscription } from '../../shared/api/generated/subscriptions';
 import { MAX_PERSIST_DAYS } from '../../shared/api/queries';
+import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 import type { Billing, StorePlan } from '../../shared/services/Billing';
 import { accountQuery } from '../account/accountQuery';
 import { hasEnded } from './subscriptionRules';
-import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 
 export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
 

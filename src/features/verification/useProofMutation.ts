@@ -5,6 +5,7 @@ import type { Account, ProofForm } from '../../shared/api/generated/api.schemas'
 import { submitProof } from '../../shared/api/generated/verification';
 import type { Photo } from '../../shared/services/PhotoPicker';
 import { accountQuery } from '../account/accountQuery';
+import { cacheAccount } from '../account/cacheAccount';
 
 /** Outlasts the server's own timeout, which includes the upload. */
 const UPLOAD_TIMEOUT_MS = 70_000;
@@ -32,11 +33,7 @@ export function useProofMutation(): ProofMutation {
         },
       ),
     onMutate: () => setUploadProgress(0),
-    onSuccess: async (account) => {
-      // Returning from the camera starts a refetch, whose response predates this submission.
-      await queryClient.cancelQueries({ queryKey: accountQuery.queryKey });
-      queryClient.setQueryData(accountQuery.queryKey, account);
-    },
+    onSuccess: (account) => cacheAccount(queryClient, account),
     // If only the response was lost, the account is now pending and the app moves on.
     onError: () => {
       queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
