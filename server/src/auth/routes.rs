@@ -93,11 +93,27 @@ pub async fn log_in(
         (limits::LOGIN_FAILURES_PER_NETWORK, network.to_string()),
     ];
     let password_matches =
-        verify_password_within_quotas(&state.pool, &quotas, request.password, stored_hash).await?;
-    match user_id {
-        Some(user_id) if password_matches => Ok(Json(create_session(&state, user_id).await?)),
-        _ => Err(ApiError::new(ErrorCode::InvalidCredentials, "email or password is incorrect")),
-    }
+        verify_password_within_quotas(&state.pool, &quotas, request.password, stored_hash.clone())
+            .await?;
+    let (Some(user_id), true) = (user_id, password_matches) else {
+        return Err(create_credentials_error());
+    };
+
+    let tokens = create_session(&state, user_id).await?;
+    // A password change during the verification could not revoke this session, which is newer.
+    sqlx::query!(
+        "SELECT id FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE",
+        user_id,
+        stored_hash,
+    )
+    .fetch_optional(&state.pool)
+    .await?
+    .ok_or_else(create_credentials_error)?;
+    Ok(Json(tokens))
+}
+
+fn create_credentials_error() -> ApiError {
+    ApiError::new(ErrorCode::InvalidCredentials, "email or password is incorrect")
 }
 
 #[derive(Deserialize, Validate, ToSchema)]

@@ -59,3 +59,17 @@ async fn change_is_confirmed_by_mail(pool: PgPool) {
 
     assert_eq!(receive_mail(&server).await.subject, "Your Posolo password was changed");
 }
+
+#[sqlx::test(migrations = false)]
+async fn login_that_overlaps_a_password_change_returns_401(pool: PgPool) {
+    let (server, user) = set_up_account(pool.clone()).await;
+    let mut change = pool.begin().await.unwrap();
+    sqlx::query("UPDATE users SET password_hash = 'new'").execute(&mut *change).await.unwrap();
+
+    let (response, ()) = tokio::join!(log_in(&server, &user.email, PASSWORD), async {
+        wait_for_blocked_statement(&pool).await;
+        change.commit().await.unwrap();
+    });
+
+    response.assert_error(401, "invalid_credentials");
+}
