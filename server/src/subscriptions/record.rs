@@ -30,18 +30,17 @@ pub async fn record_snapshot(
     claimant_id: Option<Uuid>,
 ) -> ApiResult<bool> {
     let mut transaction = pool.begin().await?;
-    let stored = lock_subscription(&mut transaction, snapshot).await?;
+    acquire_advisory_locks(&mut transaction, snapshot).await?;
+    // Lock the user's row before the subscription's, as account deletion does, to prevent deadlocks.
+    let Some(owner_id) = lock_owner(&mut transaction, snapshot, claimant_id).await? else {
+        return Ok(false);
+    };
+    let stored = lock_subscription(&mut transaction, &snapshot.reference).await?;
     let newer = stored.as_ref().filter(|stored| stored.updated_at > requested_at);
     if let Some(newer) = newer {
         check_claim(newer.user_id, claimant_id)?;
         return Ok(newer.state.apply_expiry(newer.expires_at, requested_at).grants_access());
     }
-
-    let stored_owner_id = stored.as_ref().map(|stored| stored.user_id);
-    let owner_id = find_owner(&mut transaction, snapshot, stored_owner_id, claimant_id).await?;
-    let Some(owner_id) = owner_id else {
-        return Ok(false);
-    };
     check_claim(owner_id, claimant_id)?;
 
     let is_replaced = has_replacement(&mut transaction, &snapshot.reference).await?;
@@ -75,20 +74,25 @@ pub(super) async fn record_refund(
 }
 
 /// Locks the subscription and then the one that it replaces, whether or not their rows exist.
-async fn lock_subscription(
+async fn acquire_advisory_locks(
     transaction: &mut PgConnection,
     snapshot: &SubscriptionSnapshot,
-) -> sqlx::Result<Option<StoredSubscription>> {
-    let reference = &snapshot.reference;
+) -> sqlx::Result<()> {
     sqlx::query!(
         "SELECT FROM unnest(ARRAY[$1::text, $2::text]) AS id,
                      pg_advisory_xact_lock(hashtextextended('subscription:' || id, 0))",
-        reference.original_transaction_id,
+        snapshot.reference.original_transaction_id,
         snapshot.replaced_transaction_id,
     )
-    .execute(&mut *transaction)
+    .execute(transaction)
     .await?;
+    Ok(())
+}
 
+async fn lock_subscription(
+    transaction: &mut PgConnection,
+    reference: &PurchaseReference,
+) -> sqlx::Result<Option<StoredSubscription>> {
     sqlx::query_as!(
         StoredSubscription,
         r#"SELECT user_id, state AS "state: _", expires_at, order_id, updated_at
@@ -103,21 +107,24 @@ async fn lock_subscription(
 
 /// The first account that still exists among: the one that paid, the present owner, the owner of
 /// the replaced subscription, and the claimant.
-async fn find_owner(
+async fn lock_owner(
     transaction: &mut PgConnection,
     snapshot: &SubscriptionSnapshot,
-    stored_owner_id: Option<Uuid>,
     claimant_id: Option<Uuid>,
 ) -> sqlx::Result<Option<Uuid>> {
-    let replaced_owner_id = sqlx::query_scalar!(
-        "SELECT user_id FROM subscriptions WHERE store = $1 AND original_transaction_id = $2",
+    let owners = sqlx::query!(
+        "SELECT (SELECT user_id FROM subscriptions
+                 WHERE store = $1 AND original_transaction_id = $2) AS current_id,
+                (SELECT user_id FROM subscriptions
+                 WHERE store = $1 AND original_transaction_id = $3) AS replaced_id",
         snapshot.reference.store as Store,
+        snapshot.reference.original_transaction_id,
         snapshot.replaced_transaction_id,
     )
-    .fetch_optional(&mut *transaction)
+    .fetch_one(&mut *transaction)
     .await?;
 
-    let candidates = [snapshot.account_token, stored_owner_id, replaced_owner_id, claimant_id];
+    let candidates = [snapshot.account_token, owners.current_id, owners.replaced_id, claimant_id];
     let candidate_ids: Vec<Uuid> = candidates.into_iter().flatten().collect();
     sqlx::query_scalar!(
         "SELECT id FROM users WHERE id = ANY($1)

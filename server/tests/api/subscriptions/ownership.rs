@@ -1,6 +1,7 @@
 //! Who may send a receipt, and which account its subscription belongs to.
 
 use super::{mock_app_store::*, *};
+use crate::accounts::wait_for_blocked_statement;
 
 const OWNED: &str = "receipt_owned_by_another_account";
 
@@ -112,4 +113,20 @@ async fn subscription_moves_to_the_account_that_paid_last(pool: PgPool) {
 
     let levels = [first_buyer.get_access_level().await, second_buyer.get_access_level().await];
     assert_eq!(levels, ["unsubscribed", "full"]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn receipt_that_overlaps_the_deletion_of_its_owner_does_not_deadlock(pool: PgPool) {
+    let (_server, store, owner) = set_up_app_store(pool.clone()).await;
+    store.send_receipt(&owner).await.expect_success();
+    let mut deletion = pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM users FOR UPDATE").execute(&mut *deletion).await.unwrap();
+
+    let (response, ()) = tokio::join!(store.send_receipt(&owner), async {
+        wait_for_blocked_statement(&pool).await;
+        sqlx::query("DELETE FROM users").execute(&mut *deletion).await.unwrap();
+        deletion.commit().await.unwrap();
+    });
+
+    assert_eq!(response.expect_success()["outcome"], "notEntitled");
 }
