@@ -63,18 +63,17 @@ pub async fn submit_proof(
 
 async fn commit_submission(state: AppState, submission: NewSubmission) -> ApiResult<()> {
     let directory = &state.config.proof_directory;
-    let result = async {
-        let mut transaction = state.pool.begin().await?;
-        store_submission(&mut transaction, directory, &submission).await?;
-        Ok(transaction.commit().await?)
+    let mut transaction = state.pool.begin().await?;
+    if let Err(error) = store_submission(&mut transaction, directory, &submission).await {
+        if let Err(error) = delete_proof(directory, submission.id).await {
+            tracing::warn!(%error, %submission.id, "cannot delete the proof of a failed submission");
+        }
+        return Err(error);
     }
-    .await;
-    if result.is_err()
-        && let Err(error) = delete_proof(directory, submission.id).await
-    {
-        tracing::warn!(%error, %submission.id, "cannot delete the proof of a failed submission");
-    }
-    result
+    // A commit whose connection is lost may still have succeeded, so its file must stay.
+    Ok(transaction.commit().await.inspect_err(|error| {
+        tracing::warn!(%error, %submission.id, "proof file may have no submission row");
+    })?)
 }
 
 pub async fn store_submission(
