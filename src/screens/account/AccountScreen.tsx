@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../features/account/accountQuery';
+import { useAccountRefetch } from '../../features/account/useAccountRefetch';
+import { OfflineNotice } from '../../shared/ui/OfflineNotice';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { ScrollContent } from '../../shared/ui/ScrollContent';
@@ -24,11 +27,15 @@ import { VerificationQueueRow } from '../../widgets/verification/VerificationQue
 export const AccountScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { role } = useAccount();
+  const refetch = useAccountRefetch();
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
 
   return (
     <Screen>
       <TabTitle title={t('common.tabs.Account')} />
-      <ScrollContent>
+      <ScrollContent ref={scrollRef} refetch={refetch}>
+        <OfflineNotice />
         {role === 'learner' && <GraceNotice />}
         <RowGroup>
           <ProfileRow />

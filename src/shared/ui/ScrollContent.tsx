@@ -1,6 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '../tokens/layout';
@@ -11,6 +14,7 @@ import { type Refetch, useRefreshControl } from './useRefreshControl';
 const KEYBOARD_OFFSET = 120;
 
 type ScrollContentProps = ScrollViewProps & {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   /** Draws the content on a surface with rounded top corners, as forms and articles are. */
   isPanel?: boolean;
   /** Enables pull to refresh. */
