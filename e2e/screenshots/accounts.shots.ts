@@ -34,6 +34,18 @@ test('welcome, registration, sign-in and password reset', async ({ page }) => {
   await captureScreen(page, 'auth-reset-password');
 });
 
+test('failed account load and ended session', async ({ page }) => {
+  await failRequests(page, '/account');
+  const account = await launchWithAccount(page);
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'auth-account-error');
+  await account.callApi('POST', '/auth/logout', { refreshToken: account.tokens.refreshToken });
+  await page.unrouteAll();
+  await pressButton(page, 'Retry');
+  await getButton(page, 'Sign in').waitFor();
+  await captureScreen(page, 'auth-session-ended');
+});
+
 test('account settings', async ({ page }) => {
   await launchWithAccount(page, { email: 'camille.roux@posolo.test' });
   await selectTab(page, 'Account');
@@ -71,6 +83,14 @@ test('staff profile', async ({ page }) => {
   await captureScreen(page, 'settings-account-verifier');
   await pressButton(page, /^Edit profile/);
   await captureScreen(page, 'settings-profile-staff');
+});
+
+test('trainer account, offline', async ({ page }) => {
+  await launchWithAccount(page, { role: 'trainer', subscription: null });
+  await selectTab(page, 'Account');
+  await getButton(page, /^Inbox/).waitFor();
+  await goOffline(page);
+  await captureScreen(page, 'settings-account-trainer-offline');
 });
 
 test('profile setup', async ({ page, context }) => {

@@ -6,7 +6,7 @@ import type { SessionTokens } from '../../shared/api/generated/api.schemas';
 import { logOut, refreshSession } from '../../shared/api/generated/auth';
 import { createRequiredContext } from '../../shared/hooks/createRequiredContext';
 import type { TokenStorage } from '../../shared/services/TokenStorage';
-import { userChanged } from './sessionSlice';
+import { sessionRevoked, userChanged } from './sessionSlice';
 
 /** Owns the tokens, which stay out of the Redux store, and reports the signed-in user to it. */
 export class Session implements TokenProvider {
@@ -69,6 +69,7 @@ export class Session implements TokenProvider {
       await this.tokenStorage.saveTokens(newTokens).catch(console.warn);
     } else {
       await this.discardTokens();
+      this.dispatch(sessionRevoked());
     }
   }
 

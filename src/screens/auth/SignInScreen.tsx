@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../shared/navigation/routes';
 import { TextButton } from '../../shared/ui/TextButton';
 import { CurrentPasswordField, EmailField } from '../../widgets/auth/CredentialFields';
 import { FormScreen } from '../../widgets/auth/FormScreen';
+import { SessionEndedNotice } from '../../widgets/auth/SessionEndedNotice';
 
 export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>): ReactElement => {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       submission={submission}
       submitButton={{ label: t('auth.signIn') }}
     >
+      <SessionEndedNotice />
       <EmailField
         control={form.control}
         name="email"

@@ -10,6 +10,7 @@ import { Footer } from '../../shared/ui/Footer';
 import { type CapsuleLayout, HeroBackground } from '../../shared/ui/HeroBackground';
 import { LogoMark } from '../../shared/ui/LogoMark';
 import { Screen } from '../../shared/ui/Screen';
+import { SessionEndedNotice } from '../../widgets/auth/SessionEndedNotice';
 
 const CAPSULES: CapsuleLayout[] = [
   { top: 68, left: -70, width: 260, angle: -35 },
@@ -38,6 +39,7 @@ export const WelcomeScreen = ({ navigation }: ScreenProps<'Welcome'>): ReactElem
               {t('auth.welcomeMessage')}
             </AppText>
           </View>
+          <SessionEndedNotice />
           <Button
             label={t('auth.registration.open')}
             onPress={() => navigation.navigate('CreateAccount')}
