@@ -5,6 +5,7 @@ import { Text, View } from 'react-native';
 
 import { FakeBilling } from '../../../dev/fakes/FakeBilling';
 import { apiMock, buildErrorBody } from '../../../test/apiMock';
+import { pressButton } from '../../../test/formActions';
 import { TestProviders } from '../../../test/renderScreen';
 import { mockReceiptAcceptance } from '../../../test/subscriptionFixtures';
 import { createTestContext } from '../../../test/testContext';
@@ -12,7 +13,6 @@ import { useAccessDenialHandler } from '../../features/account/useAccessDenialHa
 import { sendRequest } from '../../shared/api/client';
 import { Stack, STACK_OPTIONS } from './stack';
 import { subscriptionScreens } from './subscriptionScreens';
-import { pressButton } from '../../../test/formActions';
 
 const navigation = createNavigationContainerRef();
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildAccount } from '../../../test/accountFixtures';
 import { apiMock, buildErrorBody } from '../../../test/apiMock';
 import { pressButton, submitForm } from '../../../test/formActions';
 import { renderScreen } from '../../../test/renderScreen';
 import { ChangeEmailScreen } from './ChangeEmailScreen';
-import { buildAccount } from '../../../test/accountFixtures';
 
 async function requestCode(newEmail) {
   apiMock.onPost('/account/email-change').reply(204);

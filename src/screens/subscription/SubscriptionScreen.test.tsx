@@ -1,12 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { buildAccount } from '../../../test/accountFixtures';
 import { apiMock } from '../../../test/apiMock';
 import { renderScreen } from '../../../test/renderScreen';
 import { buildSubscription, mockSubscription } from '../../../test/subscriptionFixtures';
 import { accountQuery } from '../../features/account/accountQuery';
 import { SubscriptionScreen } from './SubscriptionScreen';
-import { buildAccount } from '../../../test/accountFixtures';
 
 it('opens the store’s page from Manage subscription', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);

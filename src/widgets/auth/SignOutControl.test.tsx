@@ -3,8 +3,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/renderScreen';
 import { answersQueued } from '../../features/attempts/answerQueueSlice';
-import { SignOutControl } from './SignOutControl';
 import { draftChanged } from '../../features/drafts/draftsSlice';
+import { SignOutControl } from './SignOutControl';
 
 const SignOutRow = () => <SignOutControl appearance="row" />;
 
