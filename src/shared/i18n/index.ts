@@ -4,7 +4,6 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { findBestLanguageTag } from 'react-native-localize';
 
-import account from './en/account.json';
 import auth from './en/auth.json';
 import common from './en/common.json';
 import discussions from './en/discussions.json';
@@ -25,7 +24,6 @@ import verification from './en/verification.json';
 const RESOURCES = {
   en: {
     translation: {
-      account,
       auth,
       common,
       discussions,
