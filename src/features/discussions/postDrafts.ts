@@ -53,7 +53,10 @@ export function usePostDraft<Content extends PostContent>(
   return { ...draft, isSaved: json !== '', saveContent, discardDraft: () => setJson('') };
 }
 
-/** Discards the draft if one of `posts` is that draft. Text changed since it was sent is kept. */
+/**
+ * Discards the draft if one of `posts` is that draft. Text changed since it was sent is kept under
+ * a new id, because sending it under the posted id would overwrite that post.
+ */
 export function discardPostedDraft(
   store: AppStore,
   key: string,
@@ -64,8 +67,11 @@ export function discardPostedDraft(
     return;
   }
   const { postId, content }: StoredDraft<PostContent> = JSON.parse(json);
-  if (posts.some((post) => post.id === postId && hasSameContent(post, content))) {
-    store.dispatch(draftChanged({ key, text: '' }));
+  const deliveredPost = posts.find((post) => post.id === postId);
+  if (deliveredPost) {
+    const isUnchanged = hasSameContent(deliveredPost, content);
+    const text = isUnchanged ? '' : JSON.stringify({ postId: createUuid(), content });
+    store.dispatch(draftChanged({ key, text }));
   }
 }
 
