@@ -67,6 +67,9 @@ export function useCreateReplyMutation(
     onSuccess: (reply, request) => {
       discardPostedDraft(store, DRAFT_KEYS.newReply(threadId), [request]);
       onListed(insertListedReply(queryClient, reply));
+    },
+    // The reply count has changed, or a refusal means that the thread was hidden or deleted.
+    onSettled: () => {
       queryClient.invalidateQueries({ queryKey: DISCUSSION_KEYS.thread(threadId) });
     },
   });

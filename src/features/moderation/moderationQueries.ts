@@ -51,6 +51,7 @@ export function useReportedPostsQuery(state: ReportState): UseInfiniteQueryResul
       listReportedPosts({ state, cursor }),
     ),
     staleTime: 0,
+    subscribed: useIsFocused(),
   });
 }
 
