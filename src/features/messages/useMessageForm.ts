@@ -59,6 +59,9 @@ export function useMessageForm(target: MessageTarget, onSent?: () => void): Mess
     changeText: (newText) => {
       setText(newText);
       setSubmittedId('');
+      if (mutation.isError) {
+        mutation.reset();
+      }
     },
     submitMessage: () => {
       const id = submittedId || createUuid();

@@ -36,6 +36,7 @@ export const Composer = ({
   const { t } = useTranslation();
   const colors = useColors();
   const isNearLimit = countCharacters(value) > limits.maxLength * COUNTER_THRESHOLD;
+  const lengthError = validateLength(value, limits);
 
   return (
     <>
@@ -50,6 +51,7 @@ export const Composer = ({
             value={value}
             onChangeText={onChange}
             characterLimit={isNearLimit ? limits.maxLength : undefined}
+            errorMessage={isNearLimit ? lengthError : undefined}
             style={styles.input}
           />
         </View>
@@ -62,7 +64,7 @@ export const Composer = ({
               label={t('common.send')}
               color="onBrand"
               background="accentSolid"
-              isDisabled={validateLength(value, limits) !== undefined}
+              isDisabled={lengthError !== undefined}
               onPress={onSend}
             />
           )}

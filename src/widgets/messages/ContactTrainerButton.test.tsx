@@ -1,7 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { apiMock, buildErrorBody } from '../../../test/apiMock';
+import { pressButton } from '../../../test/formActions';
 import { buildMessage } from '../../../test/messageFixtures';
 import { buildQuestion } from '../../../test/quizFixtures';
 import { renderScreen } from '../../../test/renderScreen';
@@ -17,7 +18,6 @@ const Subject = () => (
 );
 
 const getField = () => screen.getByLabelText('Your question or remark');
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 const listRequests = () => apiMock.history.post.map(({ data }) => JSON.parse(data));
 
 async function writeMessage(text) {
@@ -81,6 +81,14 @@ it('uses a new message id after an edit', async () => {
 
   const [firstRequest, secondRequest] = listRequests();
   expect(secondRequest.id).not.toBe(firstRequest.id);
+});
+
+it('clears the error once the text is edited', async () => {
+  await failToSend('Why?');
+
+  await userEvent.paste(getField(), 'Why not?');
+
+  await waitFor(() => expect(screen.queryByText(/try again/)).toBeNull());
 });
 
 it('says when to try again after the rate limit', async () => {
