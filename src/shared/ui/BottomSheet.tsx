@@ -5,6 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
@@ -34,9 +35,11 @@ export const BottomSheet = ({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  // The portal is above the navigator, so the sheet would cover a screen opened over its own.
+  const isVisible = useIsFocused() && isOpen;
 
   useEffect(() => {
-    if (!isOpen) {
+    if (!isVisible) {
       return;
     }
     const modal = modalRef.current;
@@ -55,7 +58,7 @@ export const BottomSheet = ({
         modal?.dismiss();
       }
     };
-  }, [isOpen]);
+  }, [isVisible]);
 
   const handleDismiss = (): void => {
     isPresentedRef.current = false;
@@ -71,6 +74,7 @@ export const BottomSheet = ({
       topInset={insets.top + SPACING.gap}
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -91,6 +95,16 @@ export const BottomSheet = ({
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+};
+
+/** VoiceOver ignores only the siblings of a modal view, and this one is a sibling of the navigator. */
+const Container = ({ children }: PropsWithChildren): ReactElement => {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
   );
 };
 
@@ -121,6 +135,7 @@ const Handle = (): ReactElement => {
 
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
+    container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
     backdrop: { backgroundColor: colors.backdrop },
     background: {
       borderTopLeftRadius: RADII.control,

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { type ReactElement, useState } from 'react';
@@ -19,7 +19,6 @@ export const ContactTrainerButton = ({
 }: ContactTrainerButtonProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { isLocked } = useSubscriberNavigation();
   // A screen can have one button per question, so each mounts its bottom sheet on first use.
   const [formState, setFormState] = useState<'unmounted' | 'open' | 'closed'>('unmounted');
@@ -35,8 +34,7 @@ export const ContactTrainerButton = ({
       />
       {formState !== 'unmounted' && (
         <BottomSheet
-          // It would otherwise cover the Paywall that a refused message opens.
-          isOpen={formState === 'open' && isFocused}
+          isOpen={formState === 'open'}
           title={t('messages.contact.title')}
           onClose={closeForm}
         >
