@@ -18,8 +18,3 @@ export function getMemberName(member: Member | null): string {
 export function getProfessionLabel(member: Member | null): string | undefined {
   return member?.profession ? i18n.t(`common.profession.${member.profession}`) : undefined;
 }
-
-/** Joins the details that are present: "Nurse · 1 h ago · edited". */
-export function joinDetails(...details: (string | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}

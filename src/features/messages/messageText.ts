@@ -2,6 +2,7 @@ import type { Conversation, TrainerMessage } from '../../shared/api/generated/ap
 import { i18n } from '../../shared/i18n';
 import type { ConversationSide } from '../../shared/navigation/messageRoutes';
 import { formatRelativeTime } from '../../shared/text/dates';
+import { joinDetails } from '../../shared/text/details';
 
 export { formatBadgeCount } from '../../shared/text/counts';
 
@@ -31,12 +32,10 @@ export function describeLastMessage(
 
 /** "Alex M. · 2 h ago", with the read state of an outgoing message. */
 export function buildMessageCaption(message: TrainerMessage, side: ConversationSide): string {
-  return [
+  return joinDetails(
     message.fromStaff && (message.trainerName ?? i18n.t('messages.conversation.trainer')),
     formatRelativeTime(message.createdAt),
     isOutgoing(message, side) &&
       i18n.t(`messages.conversation.${message.readAt ? 'read' : 'sent'}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock-keyhole';
+import Lock from 'lucide-react-native/icons/lock';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
 import { useDiscussionThemesQuery } from '../../features/discussions/discussionQueries';
-import { joinDetails } from '../../features/discussions/post';
 import type { DiscussionTheme } from '../../shared/api/generated/api.schemas';
+import { joinDetails } from '../../shared/text/details';
 import { Card } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ListRow } from '../../shared/ui/ListRow';

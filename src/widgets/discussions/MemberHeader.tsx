@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getMemberName, getProfessionLabel, joinDetails } from '../../features/discussions/post';
+import { getMemberName, getProfessionLabel } from '../../features/discussions/post';
 import type { Member } from '../../shared/api/generated/api.schemas';
+import { joinDetails } from '../../shared/text/details';
 import { SPACING } from '../../shared/tokens/layout';
 import { AppText } from '../../shared/ui/AppText';
 import { Avatar } from '../../shared/ui/Avatar';

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getMemberName, isThread, joinDetails, type Post } from '../../features/discussions/post';
+import { getMemberName, isThread, type Post } from '../../features/discussions/post';
 import { formatRelativeTime } from '../../shared/text/dates';
+import { joinDetails } from '../../shared/text/details';
 import { AppText } from '../../shared/ui/AppText';
 import { IconButton } from '../../shared/ui/IconButton';
 import { MemberHeader } from './MemberHeader';

@@ -4,9 +4,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getMemberName, getProfessionLabel, joinDetails } from '../../features/discussions/post';
+import { getMemberName, getProfessionLabel } from '../../features/discussions/post';
 import type { Thread, ThreadKind } from '../../shared/api/generated/api.schemas';
 import { formatRelativeTime } from '../../shared/text/dates';
+import { joinDetails } from '../../shared/text/details';
 import type { Tone } from '../../shared/tokens/colors';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
@@ -28,7 +29,7 @@ export const ThreadCard = memo(({ thread }: { thread: Thread }): ReactElement =>
     kindLabel,
     thread.title ?? t('discussions.post.removed'),
     byline,
-    author?.isTrainer ? t('discussions.post.trainer') : null,
+    author?.isTrainer && t('discussions.post.trainer'),
     time,
     t('discussions.replies.count', { count: thread.replyCount }),
   );

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import Lock from 'lucide-react-native/icons/lock-keyhole';
+import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, use, useState } from 'react';

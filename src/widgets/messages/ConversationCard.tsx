@@ -7,6 +7,7 @@ import { describeLastMessage, describeQuiz } from '../../features/messages/messa
 import type { Conversation } from '../../shared/api/generated/api.schemas';
 import type { ConversationSide } from '../../shared/navigation/messageRoutes';
 import { formatRelativeTime } from '../../shared/text/dates';
+import { joinDetails } from '../../shared/text/details';
 import { SPACING } from '../../shared/tokens/layout';
 import { AppText } from '../../shared/ui/AppText';
 import { Avatar } from '../../shared/ui/Avatar';
@@ -48,7 +49,7 @@ export const ConversationCard = ({ conversation, side }: ConversationCardProps):
           <View style={styles.titles}>
             <AppText variant="bodyMedium">{title}</AppText>
             <AppText variant="caption" color="textSecondary">
-              {[detail, formatRelativeTime(conversation.lastMessageAt)].filter(Boolean).join(' · ')}
+              {joinDetails(detail, formatRelativeTime(conversation.lastMessageAt))}
             </AppText>
           </View>
           {unreadCount > 0 && <Chip label={t('messages.newCount', { total: unreadCount })} />}

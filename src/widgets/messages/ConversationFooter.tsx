@@ -30,7 +30,6 @@ export const ConversationFooter = ({
     return (
       <Footer followsKeyboard={false}>
         <Button
-          variant="tinted"
           icon={Lock}
           label={t('messages.conversation.locked')}
           onPress={() => navigation.navigate('Paywall')}
