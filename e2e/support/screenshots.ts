@@ -9,6 +9,8 @@ const VIEWPORTS = [
 ];
 const ANIMATION_TIMEOUT_MS = 550;
 const INSET_TIMEOUT_MS = 100;
+const SCHEME_ATTEMPT_TIMEOUT_MS = 5_000;
+const SCHEME_TIMEOUT_MS = 30_000;
 
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
@@ -42,18 +44,27 @@ async function resizeViewport(page, { width, height }) {
   await page.setViewportSize({ width, height });
 }
 
-/** Waits until no element has the page colour of the other scheme. */
+/** Runs in the page. */
+function isBackgroundUnused(hexColor) {
+  // A style declaration converts the colour to the notation of computed styles.
+  const { style } = document.createElement('div');
+  style.backgroundColor = hexColor;
+  return [...document.querySelectorAll('div')].every(
+    (element) => getComputedStyle(element).backgroundColor !== style.backgroundColor,
+  );
+}
+
+/** The app can miss a change of scheme that occurs while it renders, so the change is repeated. */
 async function applyColorScheme(page, colorScheme) {
-  await page.emulateMedia({ colorScheme });
-  const otherScheme = colorScheme === 'dark' ? COLOR_SCHEMES.light : COLOR_SCHEMES.dark;
-  await page.waitForFunction((hexColor) => {
-    // A style declaration converts the colour to the notation of computed styles.
-    const { style } = document.createElement('div');
-    style.backgroundColor = hexColor;
-    return [...document.querySelectorAll('div')].every(
-      (element) => getComputedStyle(element).backgroundColor !== style.backgroundColor,
-    );
-  }, otherScheme.background);
+  const otherScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: otherScheme });
+    await waitForIdleFrame(page);
+    await page.emulateMedia({ colorScheme });
+    await page.waitForFunction(isBackgroundUnused, COLOR_SCHEMES[otherScheme].background, {
+      timeout: SCHEME_ATTEMPT_TIMEOUT_MS,
+    });
+  }).toPass({ timeout: SCHEME_TIMEOUT_MS });
 }
 
 /** Saves the current screen at both sizes in both schemes, and checks it with axe. */
