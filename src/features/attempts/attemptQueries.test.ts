@@ -46,6 +46,14 @@ it('does not resume an attempt that the server replaced', async () => {
   expect(findCachedOpenAttempt(queryClient, 'quiz')).toBeUndefined();
 });
 
+it('keeps the result when the response to the start arrives after the finish', async () => {
+  const queryClient = await launchWithAttempt({ result: buildResult() });
+
+  await cacheAttempt(queryClient, buildAttempt());
+
+  expect(getCachedAttempt(queryClient).result).toEqual(buildResult());
+});
+
 it('does not restore a finished attempt after a day', async () => {
   await launchWithAttempt({ result: buildResult() });
 

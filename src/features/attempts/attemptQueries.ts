@@ -52,7 +52,12 @@ export function findCachedOpenAttempt(
     .find((attempt) => attempt?.quizId === quizId && !attempt.result && !attempt.withdrawn);
 }
 
-/** Keeps the cached copy if `attempt` was read before answers that the cache already holds. */
+/** Increases with each answer and with the finish. */
+function countCompletedSteps({ answers, result }: Attempt): number {
+  return answers.length + (result ? 1 : 0);
+}
+
+/** Keeps the cached copy if `attempt` is a late response from before its last answer or finish. */
 export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): Promise<void> {
   const openAttempt = findCachedOpenAttempt(queryClient, attempt.quizId);
   // A quiz has one open attempt at most.
@@ -60,7 +65,7 @@ export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): Promis
     removeCachedAttempt(queryClient, openAttempt.id);
   }
   return updateCachedAttempt(queryClient, attempt.id, (cached) =>
-    cached && cached.answers.length > attempt.answers.length && !attempt.withdrawn
+    cached && countCompletedSteps(cached) > countCompletedSteps(attempt) && !attempt.withdrawn
       ? cached
       : attempt,
   );

@@ -10,7 +10,7 @@ import { useAppSelector } from '../store/hooks';
 import { answersQueued, type QueueStatus } from './answerQueueSlice';
 import { useFlushAnswerQueue } from './useAnswerQueueSync';
 
-export type QuestionProgress = {
+type QuestionProgress = {
   question: QuestionPrompt;
   /** The answer as the server graded it. */
   answer: AttemptAnswer | undefined;
