@@ -20,7 +20,7 @@ pub struct Mail {
 pub struct MailAttachment {
     pub file_name: String,
     pub content_type: String,
-    pub content: Vec<u8>,
+    pub content: String,
 }
 
 #[async_trait]

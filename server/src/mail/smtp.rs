@@ -43,7 +43,7 @@ impl SmtpMailTransport {
             return Ok(builder.singlepart(text_part)?);
         };
         let file_part = Attachment::new(attachment.file_name.clone())
-            .body(attachment.content.clone(), attachment.content_type.parse()?);
+            .body(attachment.content.clone().into_bytes(), attachment.content_type.parse()?);
         Ok(builder.multipart(MultiPart::mixed().singlepart(text_part).singlepart(file_part))?)
     }
 }

@@ -90,6 +90,8 @@ fn build_record_mail(
          Quizzes validated (best score above {VALIDATION_THRESHOLD}): {validated_count}\n\n\
          This is a record of self-directed learning, for your appraisal or portfolio. \
          It is not an accredited certificate.\n\n\
+         If Excel shows everything in one column, open the file with Data > From Text/CSV and \
+         choose Comma as the delimiter.\n\n\
          The Posolo team\n",
         date = issue_date.format("%-d %B %Y"),
         quiz_count = rows.len(),
@@ -97,7 +99,7 @@ fn build_record_mail(
     );
     let attachment = MailAttachment {
         file_name: format!("posolo-learning-record-{issue_date}.csv"),
-        content_type: "text/csv; charset=utf-16".to_owned(),
+        content_type: "text/csv; charset=utf-8".to_owned(),
         content: write_record_csv(rows)?,
     };
     let subject = "Your Posolo learning record".to_owned();

@@ -1,7 +1,4 @@
 //! The learning record as a CSV file for Excel.
-//!
-//! Excel splits a UTF-8 file at the system's list separator, which is `;` in much of Europe. It
-//! splits a UTF-16LE file at tabs in every locale, so that is the format written here.
 
 use chrono::NaiveDate;
 use csv::{Terminator, WriterBuilder};
@@ -11,8 +8,8 @@ use crate::{attempts::scoring::is_validated, content::model::QuizKind};
 /// Without it, Excel decodes the file in the system's legacy code page.
 const BYTE_ORDER_MARK: &str = "\u{feff}";
 const FORMULA_PREFIXES: [char; 8] = ['=', '+', '-', '@', '＝', '＋', '－', '＠'];
-/// A spreadsheet that detects another separator starts a new cell after these.
-const CELL_SEPARATORS: [char; 5] = [',', ';', '\t', '\r', '\n'];
+/// A spreadsheet whose list separator is not a comma starts a new cell after these.
+const CELL_SEPARATORS: [char; 4] = [';', '\t', '\r', '\n'];
 
 pub struct RecordRow {
     pub date: NaiveDate,
@@ -21,11 +18,9 @@ pub struct RecordRow {
     pub best_score: i32,
 }
 
-pub fn write_record_csv(rows: &[RecordRow]) -> anyhow::Result<Vec<u8>> {
-    let mut writer = WriterBuilder::new()
-        .delimiter(b'\t')
-        .terminator(Terminator::CRLF)
-        .from_writer(Vec::from(BYTE_ORDER_MARK));
+pub fn write_record_csv(rows: &[RecordRow]) -> anyhow::Result<String> {
+    let mut writer =
+        WriterBuilder::new().terminator(Terminator::CRLF).from_writer(Vec::from(BYTE_ORDER_MARK));
     writer.write_record(["Date", "Theme", "Quiz", "Best score", "Validated"])?;
     for row in rows {
         let quiz_name = match row.quiz_kind {
@@ -36,8 +31,7 @@ pub fn write_record_csv(rows: &[RecordRow]) -> anyhow::Result<Vec<u8>> {
         let theme_title = escape_formulas(&row.theme_title);
         writer.serialize((row.date, theme_title, quiz_name, row.best_score, validated))?;
     }
-    let text = String::from_utf8(writer.into_inner()?)?;
-    Ok(text.encode_utf16().flat_map(u16::to_le_bytes).collect())
+    Ok(String::from_utf8(writer.into_inner()?)?)
 }
 
 /// Inserts an apostrophe before each part of `text` that a spreadsheet could read as a formula.
@@ -64,8 +58,8 @@ mod tests {
     }
 
     #[test]
-    fn formula_after_any_separator_is_escaped() {
-        assert_eq!(escape_formulas("Statins;=1+1\t@A1,+2"), "Statins;'=1+1\t'@A1,'+2");
+    fn formula_after_another_locales_separator_is_escaped() {
+        assert_eq!(escape_formulas("Statins;=1+1\t@A1"), "Statins;'=1+1\t'@A1");
     }
 
     #[test]

@@ -71,7 +71,7 @@ async fn attachment_is_a_named_part() {
     let attachment = MailAttachment {
         file_name: "scores.csv".to_owned(),
         content_type: "text/csv".to_owned(),
-        content: b"theme,score".to_vec(),
+        content: "theme,score".to_owned(),
     };
 
     let transcript = send_to_listener(Some(attachment), ACCEPTED).await.unwrap();

@@ -16,12 +16,8 @@ async fn receive_record(server: &TestServer, learner: &TestUser) -> Mail {
     server.mail.list_sent_mails().pop().unwrap()
 }
 
-/// Decodes the attachment as UTF-16LE.
 async fn receive_csv(server: &TestServer, learner: &TestUser) -> String {
-    let bytes = receive_record(server, learner).await.attachment.unwrap().content;
-    let code_units: Vec<u16> =
-        bytes.chunks(2).map(|pair| u16::from_le_bytes([pair[0], pair[1]])).collect();
-    String::from_utf16(&code_units).unwrap()
+    receive_record(server, learner).await.attachment.unwrap().content
 }
 
 /// A server in the Paris time zone, and a learner who scored 100 at a theme with this `title`.
@@ -62,9 +58,9 @@ async fn each_quiz_has_one_row_dated_by_its_first_best_score(pool: PgPool) {
         )
         .await;
 
-    let expected_csv = "\u{feff}Date\tTheme\tQuiz\tBest score\tValidated\r\n\
-                        2026-03-01\tAnticoagulants\tPractical\t0\tNo\r\n\
-                        2026-03-02\tAnticoagulants\tSynthesis\t75\tYes\r\n";
+    let expected_csv = "\u{feff}Date,Theme,Quiz,Best score,Validated\r\n\
+                        2026-03-01,Anticoagulants,Practical,0,No\r\n\
+                        2026-03-02,Anticoagulants,Synthesis,75,Yes\r\n";
     assert_eq!(receive_csv(&server, &learner).await, expected_csv);
 }
 
@@ -74,21 +70,21 @@ async fn dates_are_in_the_configured_time_zone(pool: PgPool) {
 
     server.execute_sql("UPDATE attempts SET finished_at = '2026-03-01T23:30:00Z'").await;
 
-    assert!(receive_csv(&server, &learner).await.contains("2026-03-02\tStatins"));
+    assert!(receive_csv(&server, &learner).await.contains("2026-03-02,Statins"));
 }
 
 #[sqlx::test(migrations = false)]
 async fn title_keeps_its_accents_commas_and_quotes(pool: PgPool) {
     let (server, learner) = set_up_result(pool, r#"Héparines, "β" ≥ 5 µg"#).await;
 
-    assert!(receive_csv(&server, &learner).await.contains(r#""Héparines, ""β"" ≥ 5 µg""#));
+    assert!(receive_csv(&server, &learner).await.contains(r#","Héparines, ""β"" ≥ 5 µg","#));
 }
 
 #[sqlx::test(migrations = false)]
 async fn title_cannot_run_as_a_formula(pool: PgPool) {
     let (server, learner) = set_up_result(pool, "=1+1").await;
 
-    assert!(receive_csv(&server, &learner).await.contains("\t'=1+1\t"));
+    assert!(receive_csv(&server, &learner).await.contains(",'=1+1,"));
 }
 
 #[sqlx::test(migrations = false)]
@@ -97,7 +93,7 @@ async fn lapsed_subscriber_receives_the_record(pool: PgPool) {
 
     server.execute_sql("UPDATE subscriptions SET state = 'expired'").await;
 
-    assert!(receive_csv(&server, &learner).await.contains("Statins\tSynthesis\t100\tYes"));
+    assert!(receive_csv(&server, &learner).await.contains("Statins,Synthesis,100,Yes"));
 }
 
 #[sqlx::test(migrations = false)]
