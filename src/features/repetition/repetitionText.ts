@@ -1,6 +1,6 @@
 import type { RepetitionSummary } from '../../shared/api/generated/api.schemas';
 import { i18n } from '../../shared/i18n';
-import { formatBadgeCount } from '../messages/messageText';
+import { formatBadgeCount } from '../../shared/text/counts';
 
 export function describeDueQuestions({ dueCount, changedCount }: RepetitionSummary): string {
   const total = formatBadgeCount(dueCount);

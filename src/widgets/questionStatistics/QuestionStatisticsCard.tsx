@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatBadgeCount } from '../../features/messages/messageText';
 import type { QuestionStatistics } from '../../shared/api/generated/api.schemas';
+import { formatBadgeCount } from '../../shared/text/counts';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { Chip } from '../../shared/ui/Chip';
