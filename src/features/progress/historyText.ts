@@ -1,12 +1,13 @@
 import type { HistoryEntry } from '../../shared/api/generated/api.schemas';
 import { i18n } from '../../shared/i18n';
 import { formatDate, formatShortDate } from '../../shared/text/dates';
+import { preventLineBreaks } from '../../shared/text/lineBreaks';
 
-/** "Synthesis quiz · 4 Jan", with no line break inside the date. */
+/** "Synthesis quiz · 4 Jan" */
 export function describeEntry({ quizKind, finishedAt }: HistoryEntry): string {
   return i18n.t('progress.history.details', {
     quiz: i18n.t(`common.quizName.${quizKind}`),
-    date: formatShortDate(finishedAt).replace(/ /g, '\u00a0'),
+    date: preventLineBreaks(formatShortDate(finishedAt)),
   });
 }
 

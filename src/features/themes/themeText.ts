@@ -1,6 +1,7 @@
 import type { Quiz, Theme } from '../../shared/api/generated/api.schemas';
 import { i18n } from '../../shared/i18n';
 import { formatShortDate } from '../../shared/text/dates';
+import { preventLineBreaks } from '../../shared/text/lineBreaks';
 import type { QuizAction } from '../attempts/useQuizEntry';
 
 const QUESTIONS_PER_MINUTE = 2;
@@ -10,8 +11,8 @@ export function describeWeek({
   category,
 }: Pick<Theme, 'weekStart' | 'category'>): string {
   return i18n.t('quiz.weekOf', {
-    date: formatShortDate(weekStart),
-    category: i18n.t(`common.category.${category}`),
+    date: preventLineBreaks(formatShortDate(weekStart)),
+    category: preventLineBreaks(i18n.t(`common.category.${category}`)),
   });
 }
 
