@@ -6,6 +6,7 @@ pub mod accounts;
 pub mod attempts;
 pub mod auth;
 pub mod authoring;
+mod badge_count;
 pub mod config;
 pub mod content;
 pub mod database;

@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::peer_rates::SelectionCounts;
 use crate::{
     auth::access::Trainer,
+    badge_count::MAX_BADGE_COUNT,
     content::{
         model::QuizKind,
         questions::{Question, load_questions_by_id},
@@ -17,8 +18,6 @@ use crate::{
     http::extract::Path,
     state::AppState,
 };
-
-const MAX_MESSAGE_COUNT: i64 = 100;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -90,7 +89,7 @@ pub async fn get_question_statistics(
            WHERE theme_id = $1
            ORDER BY kind, position"#,
         id,
-        MAX_MESSAGE_COUNT,
+        MAX_BADGE_COUNT,
     )
     .fetch_all(&mut *connection)
     .await?;

@@ -15,6 +15,7 @@ use super::{
 };
 use crate::{
     auth::access::Trainer,
+    badge_count::MAX_BADGE_COUNT,
     define_page,
     error::ApiResult,
     http::{
@@ -23,8 +24,6 @@ use crate::{
     },
     state::AppState,
 };
-
-const MAX_BADGE_COUNT: i64 = 100;
 
 #[derive(Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 pub struct PostText {

@@ -17,7 +17,6 @@ use crate::{
     error::{ApiError, ApiResult},
 };
 
-pub const MAX_BADGE_COUNT: i64 = 100;
 const EXCERPT_LENGTH: i32 = 200;
 
 #[derive(Serialize, ToSchema)]

@@ -10,8 +10,8 @@ use uuid::Uuid;
 use super::{
     Participant,
     conversations::{
-        ConversationCount, ConversationDetail, ConversationPage, MAX_BADGE_COUNT,
-        load_conversation_detail, load_conversations,
+        ConversationCount, ConversationDetail, ConversationPage, load_conversation_detail,
+        load_conversations,
     },
     history::{
         ReadPosition, TrainerMessage, TrainerMessagePage, load_message_page, store_read_position,
@@ -20,6 +20,7 @@ use super::{
 };
 use crate::{
     auth::access::{ActiveSubscriber, ApprovedUser},
+    badge_count::MAX_BADGE_COUNT,
     error::ApiResult,
     http::{
         extract::{Path, ValidJson, ValidQuery},

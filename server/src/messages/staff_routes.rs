@@ -10,8 +10,8 @@ use uuid::Uuid;
 use super::{
     Participant,
     conversations::{
-        ConversationCount, ConversationDetail, ConversationPage, MAX_BADGE_COUNT,
-        load_conversation_detail, load_conversations, lock_conversation,
+        ConversationCount, ConversationDetail, ConversationPage, load_conversation_detail,
+        load_conversations, lock_conversation,
     },
     history::{
         ReadPosition, TrainerMessage, TrainerMessagePage, load_message_page, store_read_position,
@@ -20,6 +20,7 @@ use super::{
 };
 use crate::{
     auth::access::Trainer,
+    badge_count::MAX_BADGE_COUNT,
     error::{ApiError, ApiResult, ErrorCode},
     http::{
         extract::{Path, ValidJson, ValidQuery},

@@ -7,6 +7,7 @@ use uuid::Uuid;
 
 use crate::{
     auth::access::{ActiveSubscriber, ApprovedUser},
+    badge_count::MAX_BADGE_COUNT,
     content::{
         model::QuizKind,
         questions::{QuestionPrompt, load_questions_by_id},
@@ -16,7 +17,6 @@ use crate::{
 };
 
 const BATCH_SIZE: i64 = 10;
-const MAX_DUE_COUNT: i64 = 100;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -59,7 +59,7 @@ pub async fn get_repetition_summary(
            FROM (SELECT interval_days FROM repetition_queue WHERE user_id = $1 AND due_at <= now()
                  ORDER BY due_at LIMIT $2) AS due"#,
         user.id,
-        MAX_DUE_COUNT,
+        MAX_BADGE_COUNT,
     )
     .fetch_one(&state.pool)
     .await?;
