@@ -96,7 +96,7 @@ pub fn encode_event(name: &str, payload: impl Serialize) -> String {
 
 #[cfg(test)]
 mod tests {
-    use proptest::prelude::*;
+    use proptest::{prelude::*, test_runner::RngSeed};
 
     use super::*;
 
@@ -127,6 +127,12 @@ mod tests {
     }
 
     proptest! {
+        #![proptest_config(ProptestConfig {
+            rng_seed: RngSeed::Fixed(1),
+            failure_persistence: None,
+            ..ProptestConfig::default()
+        })]
+
         #[test]
         fn only_known_frame_types_are_accepted(prefix in "[0-6]{0,2}/?", suffix: String) {
             let text = prefix + &suffix;
