@@ -31,13 +31,21 @@ pub struct NewPost<'a> {
     pub content: PostContent<'a>,
 }
 
+/// Begins the transaction of [`create_post`] or [`update_post`], unless the author is suspended.
+///
+/// It locks the author before any post, as account deletion does, to prevent a deadlock.
+pub async fn begin_posting(pool: &PgPool, author_id: Uuid) -> ApiResult<PgTransaction<'static>> {
+    let mut transaction = pool.begin().await?;
+    require_posting_allowed(&mut transaction, author_id).await?;
+    Ok(transaction)
+}
+
 /// Inserts a post. Repeating its `id` edits that post instead, and consumes no quota.
 pub async fn create_post(
     transaction: &mut PgTransaction<'_>,
     author_id: Uuid,
     post: NewPost<'_>,
 ) -> ApiResult<()> {
-    require_posting_allowed(transaction, author_id).await?;
     let insertion = sqlx::query!(
         "INSERT INTO posts (id, theme_id, thread_id, author_id, kind, title, body)
          VALUES ($1, $2, $3, $4, $5, $6, $7)
@@ -79,7 +87,6 @@ pub async fn update_post(
     post_id: Uuid,
     content: PostContent<'_>,
 ) -> ApiResult<()> {
-    require_posting_allowed(transaction, author_id).await?;
     let is_thread = content.kind.is_some();
     sqlx::query!(
         "UPDATE posts
@@ -110,6 +117,15 @@ pub async fn delete_post(
     post_type: PostType,
 ) -> ApiResult<()> {
     let mut transaction = pool.begin().await?;
+    // Account deletion updates an author's posts in another order, so lock the authors first.
+    sqlx::query!(
+        "SELECT FROM users
+         WHERE id IN (SELECT author_id FROM posts WHERE id = $1 OR thread_id = $1)
+         FOR KEY SHARE",
+        post_id,
+    )
+    .execute(&mut *transaction)
+    .await?;
     // Lock the thread before its reply, as deleting the thread does, to prevent a deadlock.
     sqlx::query!(
         "SELECT threads.id

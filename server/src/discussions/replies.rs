@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::{
     members::Member,
     model::PostType,
-    posts::{NewPost, PostContent, create_post, delete_post, update_post},
+    posts::{NewPost, PostContent, begin_posting, create_post, delete_post, update_post},
     sort_key::{SortKey, collect_page_ids, decode_sort_key},
     threads::load_thread,
 };
@@ -149,7 +149,7 @@ pub async fn create_reply(
     Path(id): Path<Uuid>,
     ValidJson(request): ValidJson<CreateReplyRequest>,
 ) -> ApiResult<Json<Reply>> {
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_posting(&state.pool, user.id).await?;
     // The lock keeps the thread from being deleted or hidden before the reply is committed.
     let thread = sqlx::query!(
         "SELECT theme_id, hidden FROM posts
@@ -187,7 +187,7 @@ pub async fn update_reply(
     Path(id): Path<Uuid>,
     ValidJson(request): ValidJson<UpdateReplyRequest>,
 ) -> ApiResult<Json<Reply>> {
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_posting(&state.pool, user.id).await?;
     update_post(&mut transaction, user.id, id, build_content(&request.body)).await?;
     let reply = load_reply(&mut *transaction, user.id, id).await?;
     transaction.commit().await?;

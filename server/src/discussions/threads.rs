@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::{
     members::Member,
     model::{PostType, ThreadKind},
-    posts::{NewPost, PostContent, create_post, delete_post, update_post},
+    posts::{NewPost, PostContent, begin_posting, create_post, delete_post, update_post},
     sort_key::{SortKey, collect_page_ids, decode_sort_key},
     themes::require_visible_theme,
 };
@@ -171,7 +171,7 @@ pub async fn create_thread(
     let content = build_content(request.kind, &request.title, &request.body);
     let post = NewPost { id: request.id, theme_id: request.theme_id, thread_id: None, content };
 
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_posting(&state.pool, user.id).await?;
     require_visible_theme(&mut *transaction, request.theme_id).await?;
     create_post(&mut transaction, user.id, post).await?;
     let thread = load_thread(&mut *transaction, user.id, request.id).await?;
@@ -194,7 +194,7 @@ pub async fn update_thread(
 ) -> ApiResult<Json<Thread>> {
     let content = build_content(request.kind, &request.title, &request.body);
 
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_posting(&state.pool, user.id).await?;
     update_post(&mut transaction, user.id, id, content).await?;
     let thread = load_thread(&mut *transaction, user.id, id).await?;
     transaction.commit().await?;

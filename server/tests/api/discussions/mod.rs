@@ -1,4 +1,5 @@
 mod access;
+mod account_deletion;
 mod blocks;
 mod fixture;
 mod moderation;
