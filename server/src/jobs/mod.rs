@@ -7,7 +7,7 @@ pub mod worker;
 use serde::{Deserialize, Serialize};
 
 use crate::{
-    accounts, attempts, auth, mail::Mail, notifications, rate_limit, state::AppState,
+    accounts, attempts, auth, mail::Mail, messages, notifications, rate_limit, state::AppState,
     subscriptions, verification,
 };
 
@@ -21,6 +21,7 @@ pub enum Job {
     DeleteProof(verification::DeleteProof),
     AcknowledgePurchase(subscriptions::AcknowledgePurchase),
     NotifyLearners(notifications::NotifyLearners),
+    NotifyUnreadReply(messages::NotifyUnreadReply),
     AnnounceVisibleThemes,
     RecheckSubscriptions,
     DiscardIdleAttempts,
@@ -37,6 +38,7 @@ impl Job {
             Self::DeleteProof(job) => job.run(state).await?,
             Self::AcknowledgePurchase(job) => job.run(state).await?,
             Self::NotifyLearners(job) => job.run(state).await?,
+            Self::NotifyUnreadReply(job) => job.run(state).await?,
             Self::AnnounceVisibleThemes => notifications::announce_visible_themes(state).await?,
             Self::RecheckSubscriptions => subscriptions::recheck_subscriptions(state).await?,
             Self::DiscardIdleAttempts => attempts::expiry::discard_idle_attempts(pool).await?,

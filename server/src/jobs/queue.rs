@@ -18,7 +18,15 @@ pub struct QueuedJob {
 
 /// Pass the transaction that causes the job, so that both commit or neither does.
 pub async fn enqueue_job(connection: &mut PgConnection, job: Job) -> anyhow::Result<()> {
-    push_job(connection, &QueuedJob { job, failure_count: 0 }, Duration::ZERO).await
+    enqueue_delayed_job(connection, job, Duration::ZERO).await
+}
+
+pub async fn enqueue_delayed_job(
+    connection: &mut PgConnection,
+    job: Job,
+    delay: Duration,
+) -> anyhow::Result<()> {
+    push_job(connection, &QueuedJob { job, failure_count: 0 }, delay).await
 }
 
 pub(super) async fn push_job(

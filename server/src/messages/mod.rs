@@ -4,9 +4,11 @@ mod attached_question;
 mod conversations;
 pub mod history;
 mod learner_routes;
+mod reply_notice;
 mod sending;
 mod staff_routes;
 
+pub use reply_notice::NotifyUnreadReply;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 

@@ -9,6 +9,7 @@ use super::{
     Participant,
     conversations::LockedConversation,
     history::{TrainerMessage, load_message},
+    reply_notice::enqueue_reply_notice,
 };
 use crate::{
     define_text,
@@ -103,6 +104,9 @@ pub(super) async fn store_message(
         rate_limit.consume_quota(transaction, author_id).await?;
         let event = Event::MessageCreated(message_id);
         publish_event(transaction, conversation.learner_id, event).await?;
+        if author.is_staff() {
+            enqueue_reply_notice(transaction, message_id).await?;
+        }
     }
 
     load_message(&mut **transaction, message_id)

@@ -2,6 +2,7 @@ mod access;
 mod attached_question;
 mod inbox;
 mod read_state;
+mod reply_notice;
 mod sending;
 
 use serde_json::{Value, json};
