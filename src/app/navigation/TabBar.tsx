@@ -9,12 +9,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAccount } from '../../features/account/accountQuery';
+import { useBadgeCount } from '../../features/messages/messageQueries';
 import type { TabRoutes } from '../../shared/navigation/routes';
 import { SIZES } from '../../shared/tokens/layout';
 import { createStyleHook } from '../../shared/tokens/useColors';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { Touchable } from '../../shared/ui/Touchable';
+import { UnreadDot } from '../../widgets/messages/UnreadDot';
 
 const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Quizzes: Pill,
@@ -27,12 +30,14 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const messageCount = useBadgeCount(useAccount().role === 'trainer' ? 'staff' : 'learner');
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - 4, 6) }]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const isSelected = index === state.index;
+        const hasMessages = name === 'Account' && messageCount > 0;
         const selectTab = (): void => {
           // On the selected tab, this event scrolls to the top or pops a nested stack.
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -46,15 +51,19 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={route.key}
             role="tab"
             aria-selected={isSelected}
+            accessibilityHint={hasMessages ? t('messages.tabHint') : undefined}
             onPress={selectTab}
             style={styles.tab}
           >
-            <Icon
-              icon={TAB_ICONS[name]}
-              size={26}
-              color={isSelected ? 'accentText' : 'iconMuted'}
-              strokeWidth={isSelected ? 2 : 1.5}
-            />
+            <View>
+              <Icon
+                icon={TAB_ICONS[name]}
+                size={26}
+                color={isSelected ? 'accentText' : 'iconMuted'}
+                strokeWidth={isSelected ? 2 : 1.5}
+              />
+              {hasMessages && <UnreadDot borderColor="surface" position={styles.dot} />}
+            </View>
             <AppText
               variant="tab"
               color={isSelected ? 'accentText' : 'textSecondary'}
@@ -86,5 +95,6 @@ const useStyles = createStyleHook((colors) =>
       gap: 2,
       paddingTop: 10,
     },
+    dot: { top: -1, right: -2 },
   }),
 );

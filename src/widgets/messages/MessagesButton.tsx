@@ -6,14 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBadgeCount } from '../../features/messages/messageQueries';
 import { formatBadgeCount } from '../../shared/text/counts';
-import { RADII } from '../../shared/tokens/layout';
-import { createStyleHook } from '../../shared/tokens/useColors';
 import { IconButton } from '../../shared/ui/IconButton';
+import { UnreadDot } from './UnreadDot';
 
 /** The envelope of the gradient header, with a dot while a reply is unread. */
 export const MessagesButton = (): ReactElement => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const count = useBadgeCount('learner');
   const total = formatBadgeCount(count);
@@ -26,24 +24,11 @@ export const MessagesButton = (): ReactElement => {
         label={count > 0 ? t('messages.buttonLabel', { total }) : t('messages.title')}
         onPress={() => navigation.navigate('Messages')}
       />
-      {count > 0 && <View style={styles.dot} />}
+      {count > 0 && <UnreadDot borderColor="onBrand" position={styles.dot} />}
     </View>
   );
 };
 
-const useStyles = createStyleHook((colors) =>
-  StyleSheet.create({
-    dot: {
-      position: 'absolute',
-      top: 8,
-      right: 6,
-      width: 12,
-      height: 12,
-      borderRadius: RADII.full,
-      borderWidth: 2,
-      borderColor: colors.onBrand,
-      backgroundColor: colors.warning,
-      pointerEvents: 'none',
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  dot: { top: 8, right: 6 },
+});
