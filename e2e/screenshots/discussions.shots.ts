@@ -138,6 +138,10 @@ test('long text, hidden and deleted', async ({ page }) => {
   }
   await getThreadCard(page, thread.title).click();
   await captureScreen(page, 'discussions-thread-long');
+  await getButton(page, 'Options for your post').first().click();
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'discussions-edit-thread');
+  await pressButton(page, 'Close');
   await getButton(page, 'Options for your post').nth(1).click();
   await pressButton(page, 'Edit');
   await captureScreen(page, 'discussions-edit-reply');

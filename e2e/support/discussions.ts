@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { createAccount } from './accounts';
 import { getButton, pressButton, scrollToElement, selectTab } from './actions';
-import { getThemeId } from './themes';
+import { getThemeId, SEED_THEMES } from './themes';
+
+/** Unlike a theme that a test creates, it is listed without scrolling. */
+export const SHARED_THEME = SEED_THEMES[1];
 
 export const createThread = (account, theme, overrides = {}) =>
   account.callApi('POST', '/threads', {
@@ -13,6 +17,13 @@ export const createThread = (account, theme, overrides = {}) =>
     identifiesNoPatient: true,
     ...overrides,
   });
+
+/** A thread by Noor L. in `SHARED_THEME`, with a unique title. */
+export async function createDiscussion(page) {
+  const author = await createAccount(page, { displayName: 'Noor L.' });
+  const thread = await createThread(author, SHARED_THEME, { title: `Thread ${randomUUID()}` });
+  return { author, thread };
+}
 
 export const createReply = (account, thread, body) =>
   account.callApi('POST', `/threads/${thread.id}/replies`, { id: randomUUID(), body });

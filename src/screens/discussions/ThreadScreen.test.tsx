@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { apiMock, buildErrorBody, buildPage } from '../../../test/apiMock';
@@ -9,6 +10,7 @@ import { ThreadScreen } from './ThreadScreen';
 const THREAD_PATH = '/threads/thread-1';
 const REPLIES_PATH = `${THREAD_PATH}/replies`;
 const TRAINER = buildMember({ displayName: null, profession: null, isTrainer: true });
+const HIDDEN_FIELDS = { hidden: true, title: null, body: null, author: null };
 
 const getReplyInput = () => screen.getByLabelText('Write a reply');
 const buildSentReply = ({ data }) => buildReply({ ...JSON.parse(data), isOwn: true });
@@ -26,6 +28,24 @@ async function sendReply(body) {
   await userEvent.paste(getReplyInput(), body);
   await pressButton('Send');
 }
+
+/** Sends `body`, and replaces the text with `laterBody` before the response arrives. */
+async function changeTextWhileSending(body, laterBody) {
+  let sendResponse;
+  apiMock.onPost(REPLIES_PATH).reply(
+    (request) =>
+      new Promise((resolve) => {
+        sendResponse = () => resolve([200, buildSentReply(request)]);
+      }),
+  );
+  await sendReply(body);
+  await userEvent.paste(getReplyInput(), laterBody);
+  sendResponse();
+  await screen.findByRole('button', { name: 'Send' });
+}
+
+/** The dialog renders after the menu, which has a button of the same name. */
+const confirmDialog = (name) => userEvent.press(screen.getAllByRole('button', { name }).at(-1));
 
 describe('reading', () => {
   it('shows the profession, the date and the edited mark', async () => {
@@ -66,20 +86,59 @@ describe('replying', () => {
 
   it('keeps text typed while the reply was being sent', async () => {
     await renderThread();
-    let sendResponse;
-    apiMock.onPost(REPLIES_PATH).reply(
-      (request) =>
-        new Promise((resolve) => {
-          sendResponse = () => resolve([200, buildSentReply(request)]);
-        }),
-    );
-    await sendReply('5 mg');
 
-    await userEvent.paste(getReplyInput(), '5 mg twice daily');
-    sendResponse();
+    await changeTextWhileSending('5 mg', '5 mg twice daily');
 
-    await screen.findByRole('button', { name: 'Send' });
     expect(getReplyInput()).toHaveDisplayValue('5 mg twice daily');
+  });
+
+  it('does not overwrite a reply with the text typed while it was being sent', async () => {
+    await renderThread();
+    await changeTextWhileSending('First', 'Second');
+
+    await pressButton('Send');
+
+    const [firstReply, secondReply] = apiMock.history.post.map(buildSentReply);
+    expect(secondReply.id).not.toBe(firstReply.id);
+  });
+
+  it('lists the newest replies first after a reply in a thread of several pages', async () => {
+    apiMock.onGet(REPLIES_PATH).replyOnce(200, buildPage([buildReply()], 'cursor'));
+    await renderThread({ replies: [buildReply()] });
+    apiMock.onPost(REPLIES_PATH).reply((request) => [200, buildSentReply(request)]);
+
+    await sendReply('My answer');
+
+    expect(await screen.findByRole('button', { name: 'Newest first' })).toBeOnTheScreen();
+  });
+
+  it('says that the phone is offline and keeps the text', async () => {
+    await renderThread();
+    apiMock.onPost(REPLIES_PATH).networkError();
+    act(() => onlineManager.setOnline(false));
+
+    await sendReply('My answer');
+
+    expect(await screen.findByText('You’re offline. Reconnect and try again.')).toBeOnTheScreen();
+    expect(getReplyInput()).toHaveDisplayValue('My answer');
+  });
+
+  it('explains that a reply is too long', async () => {
+    await renderThread();
+
+    await userEvent.paste(getReplyInput(), 'a'.repeat(3001));
+
+    expect(screen.getByText('Use at most 3,000 characters.')).toBeOnTheScreen();
+  });
+
+  it('shows that the thread was hidden when it refuses a reply', async () => {
+    await renderThread();
+    apiMock.onGet(THREAD_PATH).reply(200, buildThread(HIDDEN_FIELDS));
+    apiMock.onPost(REPLIES_PATH).reply(409, buildErrorBody('state_conflict'));
+
+    await sendReply('My answer');
+
+    expect(await screen.findByText('Removed by moderator')).toBeOnTheScreen();
   });
 
   it('discards the draft once the list shows that a failed reply was delivered', async () => {
@@ -106,7 +165,7 @@ describe('replying', () => {
   });
 
   it('has no reply box in a hidden thread', async () => {
-    await renderThread({ thread: { hidden: true, title: null, body: null, author: null } });
+    await renderThread({ thread: HIDDEN_FIELDS });
 
     expect(screen.getByText('Removed by moderator')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Write a reply')).toBeNull();
@@ -135,13 +194,26 @@ describe('post options', () => {
     expect(screen.queryByText('Block')).toBeNull();
   });
 
+  it('removes the replies of a blocked member without waiting for a refetch', async () => {
+    const author = buildMember({ id: 'member-2', displayName: 'Hugo T.' });
+    await renderThread({ replies: [buildReply({ author })] });
+    apiMock.onGet(REPLIES_PATH).networkError();
+    apiMock.onPut('/blocks/member-2').reply(204);
+    await pressButton('Options for the post by Hugo T.');
+    await pressButton('Block');
+
+    await confirmDialog('Block');
+
+    expect(await screen.findByText('No replies yet')).toBeOnTheScreen();
+  });
+
   it('removes a reply that the server had already deleted', async () => {
     await renderThread({ replies: [buildReply({ isOwn: true })] });
     apiMock.onDelete('/replies/reply-1').reply(404, buildErrorBody('not_found'));
     await pressButton('Options for your post');
     await pressButton('Delete');
 
-    await userEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+    await confirmDialog('Delete');
 
     expect(await screen.findByText('No replies yet')).toBeOnTheScreen();
   });

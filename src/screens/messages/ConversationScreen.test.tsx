@@ -1,15 +1,14 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, buildPage } from '../../../test/apiMock';
+import { pressButton } from '../../../test/formActions';
 import { buildConversation, buildMessage } from '../../../test/messageFixtures';
 import { buildAnswer, buildQuestion } from '../../../test/quizFixtures';
 import { renderScreen } from '../../../test/renderScreen';
 import { ConversationScreen } from './ConversationScreen';
 
 const UNREAD_REPLY = buildMessage({ id: 'reply', fromStaff: true, body: 'Because.', readAt: null });
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderConversation({
   side = 'learner',

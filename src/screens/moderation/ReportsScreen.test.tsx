@@ -1,9 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { apiMock, buildErrorBody, buildPage } from '../../../test/apiMock';
-import { buildReportedPost } from '../../../test/discussionFixtures';
+import { buildMember, buildReportedPost } from '../../../test/discussionFixtures';
+import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/renderScreen';
 import { ReportsScreen } from './ReportsScreen';
+
+const SUSPENSION_PATH = `/staff/suspensions/${buildMember().id}`;
 
 /** The list is empty when it is fetched again. */
 async function renderReport(overrides) {
@@ -30,7 +33,7 @@ it('removes a dismissed report from the open list', async () => {
   apiMock.onPut('/staff/reports/reply-1', { state: 'dismissed' }).reply(204);
   await renderReport();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+  await pressButton('Dismiss');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   expect(screen.getByText('Report dismissed')).toBeOnTheScreen();
@@ -40,10 +43,31 @@ it('refreshes the list when another trainer has decided first', async () => {
   apiMock.onPut('/staff/reports/reply-1').reply(409, buildErrorBody('state_conflict'));
   await renderReport();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+  await pressButton('Dismiss');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   expect(screen.getByText(/changed in the meantime/)).toBeOnTheScreen();
+});
+
+it('suspends the author after a confirmation', async () => {
+  apiMock.onPut(SUSPENSION_PATH).reply(204);
+  await renderReport();
+  await pressButton('Suspend posting');
+
+  await pressButton('Suspend');
+
+  await screen.findByText('Nothing to review');
+  expect(apiMock.history.put).toMatchObject([{ url: SUSPENSION_PATH }]);
+});
+
+it('restores the posting of a suspended author', async () => {
+  apiMock.onDelete(SUSPENSION_PATH).reply(204);
+  await renderReport({ isAuthorSuspended: true });
+
+  await pressButton('Restore posting');
+
+  await screen.findByText('Nothing to review');
+  expect(apiMock.history.delete).toMatchObject([{ url: SUSPENSION_PATH }]);
 });
 
 it('offers no suspension for a former member', async () => {
