@@ -4,8 +4,6 @@ import type { ConversationSide } from '../../shared/navigation/messageRoutes';
 import { formatRelativeTime } from '../../shared/text/dates';
 import { joinDetails } from '../../shared/text/details';
 
-export { formatBadgeCount } from '../../shared/text/counts';
-
 export function isOutgoing({ fromStaff }: TrainerMessage, side: ConversationSide): boolean {
   return fromStaff === (side === 'staff');
 }
