@@ -35,11 +35,6 @@ export const selectLocalEdits = createSelector(
       .map(([, json]) => JSON.parse(json)),
 );
 
-/** Whether signing out would erase text that can still be saved. */
-export function selectHasUnsavedEdits(state: RootState): boolean {
-  return selectLocalEdits(state).some(({ failure }) => failure !== 'deleted');
-}
-
 export function readEdit(store: AppStore, target: EditTarget): LocalEdit | undefined {
   const json = store.getState().drafts[buildDraftKey(target)];
   return json === undefined ? undefined : JSON.parse(json);
