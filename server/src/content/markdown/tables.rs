@@ -2,14 +2,17 @@
 
 use super::inline::convert_inline;
 
+/// Bounds the cell count, which is the row count times the column count of the widest row.
+const MAX_COLUMN_COUNT: usize = 20;
+
 /// Returns the line count of the table that starts `lines`, including its header and
 /// delimiter rows, or `None` if no table starts there.
 pub(super) fn count_table_lines(lines: &[&str]) -> Option<usize> {
     let [header, delimiter, ..] = lines else {
         return None;
     };
-    (header.contains('|') && is_delimiter_row(delimiter))
-        .then(|| lines.iter().take_while(|line| line.contains('|')).count())
+    (is_row(header) && is_delimiter_row(delimiter))
+        .then(|| lines.iter().take_while(|line| is_row(line)).count())
 }
 
 /// GFM drops the cells that exceed the header's width, so every row is padded to the widest.
@@ -30,8 +33,12 @@ fn convert_row(cells: &[&str], column_count: usize) -> String {
     format!("| {} |\n", cells.join(" | "))
 }
 
+fn is_row(line: &str) -> bool {
+    line.contains('|') && split_cells(line).len() <= MAX_COLUMN_COUNT
+}
+
 fn is_delimiter_row(line: &str) -> bool {
-    line.contains('|')
+    is_row(line)
         && split_cells(line).iter().all(|cell| {
             let dashes = cell.trim_matches(':');
             !dashes.is_empty() && dashes.chars().all(|character| character == '-')
