@@ -6,6 +6,8 @@ use super::inline::convert_inline;
 const BLOCK_SEPARATOR: &str = "<!-- -->";
 /// Nests under any marker up to `99. ` and never starts an indented code block.
 const OUTPUT_INDENT: &str = "    ";
+/// Word copies a bullet as `•`, or as its Symbol font's private-use character, which has no glyph.
+const BULLET_MARKERS: [&str; 3] = ["-", "•", "\u{f0b7}"];
 const MAX_ITEM_NUMBER: u8 = 99;
 const MIN_NESTING_WIDTH: usize = 2;
 const TAB_WIDTH: usize = 4;
@@ -79,7 +81,7 @@ fn measure_indent(line: &str) -> usize {
 
 fn parse_item(line: &str) -> Option<(Marker, &str)> {
     let (marker, text) = line.trim().split_once(char::is_whitespace)?;
-    if marker == "-" {
+    if BULLET_MARKERS.contains(&marker) {
         return Some((Marker::Bullet, text));
     }
     let number: u8 = marker.strip_suffix('.')?.parse().ok()?;

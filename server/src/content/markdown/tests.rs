@@ -157,6 +157,11 @@ fn preserves_list_numbers_out_of_sequence() {
 }
 
 #[test]
+fn renders_bullets_pasted_from_word() {
+    assert_html("•\ta\n\u{f0b7}\tb", "<ul><li>a</li><li>b</li></ul>");
+}
+
+#[test]
 fn nests_lists_by_indentation() {
     assert_html("1. a\n  - b\n2. c", "<ol><li>a<ul><li>b</li></ul></li><li>c</li></ol>");
 }
@@ -204,6 +209,13 @@ fn separates_adjacent_callouts() {
 fn preserves_surplus_table_cells() {
     let html = render_markdown("| A |\n|---|\n| 1 | 2 |").html;
     assert!(html.contains("<td>1</td><td>2</td>"), "{html}");
+}
+
+#[test]
+fn renders_row_of_21_cells_as_text() {
+    let row = "|1".repeat(21);
+    let html = render_markdown(&format!("| A |\n|---|\n{row}")).html;
+    assert!(html.contains(&format!("<p>{row}</p>")), "{html}");
 }
 
 #[test]
