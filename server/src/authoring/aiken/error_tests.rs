@@ -135,6 +135,11 @@ fn rejects_case_description_above_question_number() {
 }
 
 #[test]
+fn rejects_patient_values_above_question_number() {
+    assert_error(&format!("Man, 82, CrCl 25 mL/min\n1. Treat?\n{BODY}"), 1, AmbiguousTitle);
+}
+
+#[test]
 fn rejects_wrapped_option_that_starts_with_next_letter() {
     assert_error("Cause?\nA. None\nB. Toxigenic\nC. difficile\nANSWER: B", 4, AmbiguousOption);
 }

@@ -38,7 +38,6 @@ pub(super) fn find_first_stem(lines: &[Line], has_options: bool) -> Result<&[Lin
     }
 }
 
-/// A sentence may be a case description, so it is never discarded as a title.
 fn strip_title(mut lines: &[Line]) -> Result<&[Line], ImportError> {
     if let [title, separator, remainder @ ..] = lines
         && separator.is_blank()
@@ -57,7 +56,7 @@ fn strip_title(mut lines: &[Line]) -> Result<&[Line], ImportError> {
         let is_wrapped = title_lines
             .last()
             .is_some_and(|line| line.text.chars().count() >= MIN_WRAPPED_LINE_LENGTH);
-        if is_wrapped || title_lines.iter().any(ends_sentence) {
+        if is_wrapped || title_lines.iter().any(may_describe_case) {
             return Err(ambiguity_error);
         }
         return Ok(stem_lines);
@@ -68,6 +67,13 @@ fn strip_title(mut lines: &[Line]) -> Result<&[Line], ImportError> {
     } else {
         Err(ambiguity_error)
     }
+}
+
+/// A sentence, or a line with a number such as an age or a dose, is never discarded as a title.
+fn may_describe_case(line: &Line) -> bool {
+    let mut words = line.text.split(|character: char| !character.is_alphanumeric());
+    let has_number = words.any(|word| word.starts_with(char::is_numeric));
+    ends_sentence(line) || (has_number && !is_explicit_title(line))
 }
 
 fn is_explicit_title(line: &Line) -> bool {

@@ -118,6 +118,11 @@ fn skips_title_above_numbered_question() {
 }
 
 #[test]
+fn skips_title_with_digit_inside_word() {
+    assert_stems(&format!("SGLT2 inhibitors\n1. Safe?\n{BODY}"), &["Safe?"]);
+}
+
+#[test]
 fn skips_explicit_title_above_unnumbered_question() {
     assert_stems(&format!("Week 3 quiz\n\nSafe?\n{BODY}"), &["Safe?"]);
 }
