@@ -57,7 +57,7 @@ fn create_week_taken_error(week_start: NaiveDate) -> ApiError {
     ApiError::new(ErrorCode::WeekTaken, format!("week_start {week_start} already has a theme"))
 }
 
-/// Create an empty theme in a free week.
+/// Create an empty theme in a free week. A repeated request returns the draft that it created.
 #[utoipa::path(
     post, path = "/staff/themes", tag = "authoring",
     request_body = ThemeDetails,
@@ -70,14 +70,17 @@ pub async fn create_theme(
 ) -> ApiResult<(StatusCode, Json<ThemeDraft>)> {
     let mut transaction = state.pool.begin().await?;
     let theme_id = sqlx::query_scalar!(
-        "INSERT INTO themes (title, category, week_start) VALUES ($1, $2, $3) RETURNING id",
+        "INSERT INTO themes (title, category, week_start) VALUES ($1, $2, $3)
+         ON CONFLICT (week_start) DO UPDATE SET title = $1
+         WHERE themes.title = $1 AND themes.category = $2 AND themes.published_at IS NULL
+         RETURNING id",
         details.title.as_str(),
         details.category as ThemeCategory,
         details.week_start,
     )
-    .fetch_one(&mut *transaction)
-    .await
-    .map_violation(WEEK_CONSTRAINT, create_week_taken_error(details.week_start))?;
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or_else(|| create_week_taken_error(details.week_start))?;
     Ok((StatusCode::CREATED, commit_draft(transaction, theme_id).await?))
 }
 

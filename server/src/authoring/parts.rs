@@ -1,4 +1,6 @@
 //! Storage of a theme's three parts. A part without a `drafts` row reads as its published version.
+//!
+//! A write locks the trainer's `users` row before the `drafts` row, as account deletion does.
 
 use anyhow::Context;
 use aws_lc_rs::digest::{SHA256, digest};
@@ -185,9 +187,11 @@ pub async fn store_content(
     trainer_id: Uuid,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO drafts (theme_id, part, content, edited_by) VALUES ($1, $2, $3, $4)
+        "INSERT INTO drafts (theme_id, part, content, edited_by)
+         VALUES ($1, $2, $3, (SELECT id FROM users WHERE id = $4 FOR KEY SHARE))
          ON CONFLICT (theme_id, part) DO UPDATE
-         SET content = $3, edited_by = $4, edited_at = now(), approved_by = NULL, approved_at = NULL",
+         SET content = $3, edited_by = excluded.edited_by, edited_at = now(),
+             approved_by = NULL, approved_at = NULL",
         theme_id,
         part as DraftPart,
         json!(content),
@@ -206,7 +210,9 @@ pub async fn store_approval(
     approved_by: Option<Uuid>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE drafts SET approved_by = $3, approved_at = $4 WHERE theme_id = $1 AND part = $2",
+        "UPDATE drafts
+         SET approved_by = (SELECT id FROM users WHERE id = $3 FOR KEY SHARE), approved_at = $4
+         WHERE theme_id = $1 AND part = $2",
         theme_id,
         part as DraftPart,
         approved_by,

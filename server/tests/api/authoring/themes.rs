@@ -53,8 +53,19 @@ async fn month_lists_each_monday_with_its_theme(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn week_holds_one_theme(pool: PgPool) {
     let (_server, editor) = set_up_empty_draft(pool).await;
+    let mut details = build_details(0);
+    details["title"] = json!("Opioids");
 
-    editor.trainer.post("/staff/themes", build_details(0)).await.assert_error(409, "week_taken");
+    editor.trainer.post("/staff/themes", details).await.assert_error(409, "week_taken");
+}
+
+#[sqlx::test(migrations = false)]
+async fn repeated_creation_returns_the_same_draft(pool: PgPool) {
+    let (_server, editor) = set_up_empty_draft(pool).await;
+
+    let draft = editor.trainer.post("/staff/themes", build_details(0)).await.expect_success();
+
+    assert_eq!(draft, editor.draft);
 }
 
 #[sqlx::test(migrations = false)]

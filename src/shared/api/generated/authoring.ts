@@ -86,7 +86,7 @@ export const listEditorThemes = (
   return sendRequest<EditorThemePage>({ url: `/staff/themes`, method: 'GET', params }, options);
 };
 /**
- * @summary Create an empty theme in a free week.
+ * @summary Create an empty theme in a free week. A repeated request returns the draft that it created.
  */
 export const createTheme = (
   themeDetails: ThemeDetails,
