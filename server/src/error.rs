@@ -158,6 +158,11 @@ impl IntoResponse for ApiError {
                 tracing::error!(error = message, "database unavailable");
                 ErrorBody::new(ErrorCode::ServiceUnavailable, "database unavailable")
             }
+            // Handlers check the ids they receive, so the row was deleted during the request.
+            Self::Database(sqlx::Error::Database(error)) if error.is_foreign_key_violation() => {
+                tracing::warn!(error = message, "request refers to a deleted row");
+                ErrorBody::new(ErrorCode::StateConflict, "request refers to a deleted record")
+            }
             Self::Database(_) | Self::Internal(_) => {
                 tracing::error!(error = message, "request failed");
                 ErrorBody::new(ErrorCode::Internal, "internal server error")
@@ -169,8 +174,9 @@ impl IntoResponse for ApiError {
 }
 
 fn is_database_unavailable(error: &sqlx::Error) -> bool {
-    // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-    const TRANSIENT_CLASSES: [&str; 3] = ["08", "53", "57"];
+    // SQLSTATE classes: connection exception, transaction rollback (deadlock), insufficient
+    // resources, operator intervention.
+    const TRANSIENT_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
     match error {
         sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
         sqlx::Error::Database(error) => error
