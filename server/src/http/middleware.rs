@@ -5,11 +5,13 @@ use std::time::Duration;
 use anyhow::anyhow;
 use axum::{
     Router,
-    extract::{DefaultBodyLimit, MatchedPath, Request},
+    body::{Body, Bytes},
+    extract::{DefaultBodyLimit, FromRequest, MatchedPath, Request},
     http::{HeaderValue, header::CACHE_CONTROL},
     middleware::{Next, from_fn},
     response::{IntoResponse, Response},
 };
+use tokio::time::timeout;
 use tower::ServiceBuilder;
 use tower_http::{
     ServiceBuilderExt,
@@ -19,11 +21,14 @@ use tower_http::{
 };
 use tracing::{Level, Span};
 
+use super::extract::convert_rejection;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
-/// Includes the time that the client takes to send the body.
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
+const BODY_READ_TIMEOUT: Duration = Duration::from_secs(60);
+const HANDLER_TIMEOUT: Duration = Duration::from_secs(30);
 const MAX_BODY_BYTES: usize = 512 * 1024;
+/// Exceeds the limit of every route, the proof upload included.
+const MAX_BUFFERED_BYTES: usize = 3 * 1024 * 1024;
 
 pub fn apply_middleware(router: Router) -> Router {
     let trace_layer = TraceLayer::new_for_http()
@@ -45,7 +50,7 @@ pub fn apply_middleware(router: Router) -> Router {
                 HeaderValue::from_static("no-store"),
             )
             .layer(panic_layer)
-            .layer(from_fn(enforce_timeout))
+            .layer(from_fn(enforce_timeouts))
             .layer(DefaultBodyLimit::max(MAX_BODY_BYTES)),
     )
 }
@@ -61,9 +66,26 @@ fn create_request_span(request: &Request) -> Span {
     )
 }
 
-async fn enforce_timeout(request: Request, next: Next) -> ApiResult<Response> {
-    tokio::time::timeout(REQUEST_TIMEOUT, next.run(request)).await.map_err(|_| {
-        let message = format!("request did not complete within {REQUEST_TIMEOUT:?}");
+/// Times the client and the handler separately, so that the status says which one was slow.
+async fn enforce_timeouts(request: Request, next: Next) -> ApiResult<Response> {
+    let (parts, body) = request.into_parts();
+    let body = timeout(BODY_READ_TIMEOUT, read_body(body)).await.map_err(|_| {
+        let message = format!("request body was not received within {BODY_READ_TIMEOUT:?}");
         ApiError::new(ErrorCode::RequestTimeout, message)
+    })??;
+
+    let request = Request::from_parts(parts, body.into());
+    timeout(HANDLER_TIMEOUT, next.run(request)).await.map_err(|_| {
+        tracing::error!("request handler timed out");
+        let message = format!("request was not processed within {HANDLER_TIMEOUT:?}");
+        ApiError::new(ErrorCode::ServiceUnavailable, message)
     })
+}
+
+async fn read_body(body: Body) -> ApiResult<Bytes> {
+    let mut request = Request::new(body);
+    DefaultBodyLimit::max(MAX_BUFFERED_BYTES).apply(&mut request);
+    Bytes::from_request(request, &())
+        .await
+        .map_err(|rejection| convert_rejection(rejection.status(), rejection.body_text()))
 }
