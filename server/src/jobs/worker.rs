@@ -2,7 +2,7 @@ use std::time::Duration;
 
 use apalis::prelude::*;
 use apalis_postgres::{Config, PostgresStorage};
-use tokio::time::sleep;
+use tokio::time::{sleep, timeout};
 use uuid::Uuid;
 
 use super::queue::{QUEUE_NAME, QueuedJob, push_job};
@@ -13,6 +13,8 @@ const POLL_INTERVAL: Duration = Duration::from_millis(500);
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(10);
 /// After this many missed heartbeats, another worker takes over a dead worker's jobs.
 const MAX_MISSED_HEARTBEATS: usize = 3;
+/// Keeps a job that hangs from occupying the worker for good.
+const JOB_TIMEOUT: Duration = Duration::from_mins(15);
 const RESTART_DELAY: Duration = Duration::from_secs(2);
 const FIRST_RETRY_DELAY: Duration = Duration::from_secs(5);
 const MAX_RETRY_DELAY: Duration = Duration::from_mins(30);
@@ -58,10 +60,11 @@ async fn process_queue(state: &AppState) -> Result<(), WorkerError> {
 /// Runs a job and, if it fails, enqueues it again with exponential backoff. The retry is explicit
 /// because apalis-postgres makes a failed task due again immediately.
 pub async fn execute_job(state: &AppState, mut queued: QueuedJob) -> anyhow::Result<()> {
-    let Err(error) = queued.job.run(state).await else {
-        return Ok(());
+    let error = match timeout(JOB_TIMEOUT, queued.job.run(state)).await {
+        Ok(Ok(())) => return Ok(()),
+        Ok(Err(error)) => format!("{error:#}"),
+        Err(_) => format!("job did not finish within {JOB_TIMEOUT:?}"),
     };
-    let error = format!("{error:#}");
     let delay = calculate_retry_delay(queued.failure_count);
     queued.failure_count += 1;
     if queued.failure_count >= MAX_FAILURE_COUNT {

@@ -1,4 +1,6 @@
-use anyhow::Context;
+use std::{ops::RangeInclusive, time::Duration};
+
+use anyhow::{Context, bail};
 use async_trait::async_trait;
 use clap::Args;
 use lettre::{
@@ -6,8 +8,15 @@ use lettre::{
     message::{Attachment, Mailbox, MultiPart, SinglePart},
 };
 use secrecy::{ExposeSecret, SecretString};
+use tokio::time::timeout;
 
 use super::{Mail, MailTransport};
+
+/// lettre's own timeout covers only the TCP connect.
+const SEND_TIMEOUT: Duration = Duration::from_secs(30);
+/// Replies that refuse one address or message for good. Other 5xx replies, such as a failed
+/// authentication, are retried, because the operator can correct their cause.
+const REJECTION_CODES: RangeInclusive<u16> = 550..=553;
 
 #[derive(Args)]
 pub struct SmtpConfig {
@@ -51,7 +60,20 @@ impl SmtpMailTransport {
 #[async_trait]
 impl MailTransport for SmtpMailTransport {
     async fn send_mail(&self, mail: &Mail) -> anyhow::Result<()> {
-        self.transport.send(self.build_message(mail)?).await?;
-        Ok(())
+        let result = timeout(SEND_TIMEOUT, self.transport.send(self.build_message(mail)?))
+            .await
+            .with_context(|| format!("SMTP server did not reply within {SEND_TIMEOUT:?}"))?;
+        let Err(error) = result else {
+            return Ok(());
+        };
+        // The text of a reply usually repeats the recipient's address, so only its code is logged.
+        match error.status().map(u16::from) {
+            Some(reply_code) if REJECTION_CODES.contains(&reply_code) => {
+                tracing::error!(reply_code, "SMTP server rejected a mail; it is discarded");
+                Ok(())
+            }
+            Some(reply_code) => bail!("SMTP server replied with code {reply_code}"),
+            None => Err(error.into()),
+        }
     }
 }
