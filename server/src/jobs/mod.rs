@@ -27,6 +27,7 @@ pub enum Job {
     DiscardIdleAttempts,
     ReconcileStatistics,
     PurgeExpiredRecords,
+    PurgeFinishedJobs,
 }
 
 impl Job {
@@ -47,8 +48,8 @@ impl Job {
                 auth::sessions::purge_expired_sessions(pool).await?;
                 accounts::purge_expired_codes(state).await?;
                 rate_limit::purge_expired_events(pool).await?;
-                queue::purge_finished_jobs(pool).await?;
             }
+            Self::PurgeFinishedJobs => queue::purge_finished_jobs(pool).await?,
         }
         Ok(())
     }

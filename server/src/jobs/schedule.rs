@@ -17,6 +17,8 @@ const SCHEDULE: &[(&str, Duration, Job)] = &[
     ("discard_idle_attempts", Duration::from_mins(15), Job::DiscardIdleAttempts),
     ("reconcile_statistics", Duration::from_hours(24), Job::ReconcileStatistics),
     ("purge_expired_records", Duration::from_hours(1), Job::PurgeExpiredRecords),
+    // Frequent, because the payload of a sent mail holds its address, even a deleted account's.
+    ("purge_finished_jobs", Duration::from_mins(1), Job::PurgeFinishedJobs),
 ];
 
 pub async fn run_scheduler(state: &AppState) {

@@ -77,7 +77,7 @@ async fn purge_deletes_finished_jobs_and_keeps_pending_ones(pool: PgPool) {
     server.run_pending_jobs().await;
     enqueue_mail(&server).await.commit().await.unwrap();
 
-    Job::PurgeExpiredRecords.run(&server.state).await.unwrap();
+    Job::PurgeFinishedJobs.run(&server.state).await.unwrap();
 
     assert_eq!(count_rows(&server, "SELECT FROM apalis.jobs").await, 1);
 }
