@@ -8,4 +8,10 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  overrides: [
+    {
+      test: './dev/index.js',
+      plugins: [['module:react-native-dotenv', { allowlist: ['DEV_API_URL'], quiet: true }]],
+    },
+  ],
 };

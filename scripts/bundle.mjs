@@ -4,8 +4,11 @@ import { execFileSync, execSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { transformFileSync } from '@babel/core';
+
 const DEV_DIRECTORY = path.resolve('dev') + path.sep;
 const TEST_LOGIN_SUFFIX = '@posolo.test';
+const MAX_BYTECODE_BYTES = 5_500_000;
 
 /** The compilers that React Native ships, by host. */
 const HERMESC_BINARIES = {
@@ -35,6 +38,14 @@ function assertNoDevelopmentCode(bundlePath) {
   }
 }
 
+function assertBytecodeSize(bytecodePath) {
+  const { size } = statSync(bytecodePath);
+  if (size > MAX_BYTECODE_BYTES) {
+    throw new Error(`${bytecodePath} is ${size} bytes, above the limit of ${MAX_BYTECODE_BYTES}`);
+  }
+  console.log(`${bytecodePath}: ${size} bytes`);
+}
+
 function compileBytecode(bundlePath, bytecodePath) {
   const host = `${process.platform}-${process.arch}`;
   if (!(host in HERMESC_BINARIES)) {
@@ -46,8 +57,11 @@ function compileBytecode(bundlePath, bytecodePath) {
     ['-O', '-w', '-output-source-map', '-emit-binary', '-out', bytecodePath, bundlePath],
     { stdio: 'inherit' },
   );
-  console.log(`${bytecodePath}: ${statSync(bytecodePath).size} bytes`);
+  assertBytecodeSize(bytecodePath);
 }
+
+// No release bundle or test loads the debug entry point, so this checks that it compiles.
+transformFileSync('dev/index.js');
 
 mkdirSync('build', { recursive: true });
 for (const platform of ['android', 'ios']) {
