@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '../features/store/hooks';
 import { createQueryClient } from '../shared/api/queryClient';
 import { LaunchView } from '../widgets/auth/LaunchView';
+import { ErrorBoundary } from './ErrorBoundary';
 import { AccountNavigator } from './navigation/AccountNavigator';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
@@ -20,17 +21,21 @@ export const SessionRouter = (): ReactElement => {
   if (userId === null) {
     return (
       <QueryClientProvider client={signedOutQueryClient}>
-        <NavigationRoot>
-          <SignedOutNavigator />
-        </NavigationRoot>
+        <ErrorBoundary>
+          <NavigationRoot>
+            <SignedOutNavigator />
+          </NavigationRoot>
+        </ErrorBoundary>
       </QueryClientProvider>
     );
   }
   return (
     <UserDataProvider key={userId} userId={userId}>
-      <NavigationRoot>
-        <AccountNavigator />
-      </NavigationRoot>
+      <ErrorBoundary>
+        <NavigationRoot>
+          <AccountNavigator />
+        </NavigationRoot>
+      </ErrorBoundary>
     </UserDataProvider>
   );
 };
