@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '../tokens/colors';
@@ -15,22 +15,24 @@ type IconProps = {
 };
 
 /** Decorative: the control or text beside it carries the label. */
-export const Icon = ({
-  icon: Glyph,
-  color = 'textPrimary',
-  fill,
-  size = SIZES.icon,
-  strokeWidth = 1.5,
-}: IconProps): ReactElement => {
-  const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Glyph
-        color={colors[color]}
-        fill={fill ? colors[fill] : 'none'}
-        size={size}
-        strokeWidth={strokeWidth}
-      />
-    </View>
-  );
-};
+export const Icon = memo(
+  ({
+    icon: Glyph,
+    color = 'textPrimary',
+    fill,
+    size = SIZES.icon,
+    strokeWidth = 1.5,
+  }: IconProps): ReactElement => {
+    const colors = useColors();
+    return (
+      <View aria-hidden>
+        <Glyph
+          color={colors[color]}
+          fill={fill ? colors[fill] : 'none'}
+          size={size}
+          strokeWidth={strokeWidth}
+        />
+      </View>
+    );
+  },
+);
