@@ -13,8 +13,8 @@ export const TEST_TOKENS = {
   refreshToken: 'refresh',
 };
 
-function createFakeTokenStorage() {
-  let storedTokens = null;
+export function createFakeTokenStorage(initialTokens = null) {
+  let storedTokens = initialTokens;
   return {
     loadTokens: async () => storedTokens,
     saveTokens: async (tokens) => (storedTokens = tokens),
