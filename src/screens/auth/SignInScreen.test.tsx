@@ -31,7 +31,7 @@ it('explains a session that the server has ended', async () => {
 
   await act(() => expect(getAccount()).rejects.toThrow());
 
-  expect(screen.getByText('Your session has ended.')).toBeOnTheScreen();
+  expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen();
 });
 
 it('shows no notice after the user’s own sign-out', async () => {
@@ -39,5 +39,5 @@ it('shows no notice after the user’s own sign-out', async () => {
 
   await act(() => session.endSession());
 
-  expect(screen.queryByText('Your session has ended.')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/Your session has ended/)).not.toBeOnTheScreen();
 });

@@ -4,25 +4,25 @@ import { useTranslation } from 'react-i18next';
 
 import { useSignInMutation } from '../../features/auth/authMutations';
 import { useFormSubmission } from '../../features/auth/useFormSubmission';
+import { useAppSelector } from '../../features/store/hooks';
 import type { ScreenProps } from '../../shared/navigation/routes';
 import { TextButton } from '../../shared/ui/TextButton';
 import { CurrentPasswordField, EmailField } from '../../widgets/auth/CredentialFields';
 import { FormScreen } from '../../widgets/auth/FormScreen';
-import { SessionEndedNotice } from '../../widgets/auth/SessionEndedNotice';
 
 export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>): ReactElement => {
   const { t } = useTranslation();
+  const isRevoked = useAppSelector((state) => state.session.isRevoked);
   const form = useForm({ defaultValues: { email: '', password: '' } });
   const submission = useFormSubmission(form, useSignInMutation());
 
   return (
     <FormScreen
       title={t('auth.signInTitle')}
-      message={t('auth.signInMessage')}
+      message={t(isRevoked ? 'errors.unauthenticated' : 'auth.signInMessage')}
       submission={submission}
       submitButton={{ label: t('auth.signIn') }}
     >
-      <SessionEndedNotice />
       <EmailField
         control={form.control}
         name="email"

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppSelector } from '../../features/store/hooks';
 import type { ScreenProps } from '../../shared/navigation/routes';
-import { RADII } from '../../shared/tokens/layout';
+import { RADII, SPACING } from '../../shared/tokens/layout';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Footer } from '../../shared/ui/Footer';
 import { type CapsuleLayout, HeroBackground } from '../../shared/ui/HeroBackground';
 import { LogoMark } from '../../shared/ui/LogoMark';
 import { Screen } from '../../shared/ui/Screen';
-import { SessionEndedNotice } from '../../widgets/auth/SessionEndedNotice';
 
 const CAPSULES: CapsuleLayout[] = [
   { top: 68, left: -70, width: 260, angle: -35 },
@@ -20,10 +21,13 @@ const CAPSULES: CapsuleLayout[] = [
 
 export const WelcomeScreen = ({ navigation }: ScreenProps<'Welcome'>): ReactElement => {
   const { t } = useTranslation();
+  const isRevoked = useAppSelector((state) => state.session.isRevoked);
+  const insets = useSafeAreaInsets();
+
   return (
     <Screen hasHero>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <View style={styles.hero}>
+        <View style={[styles.hero, { paddingTop: insets.top + SPACING.card }]}>
           <HeroBackground capsules={CAPSULES} />
           <LogoMark size={90} />
           <AppText variant="display" color="onBrand" allowFontScaling={false}>
@@ -33,19 +37,19 @@ export const WelcomeScreen = ({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <Footer followsKeyboard={false}>
           <View style={styles.introduction}>
             <AppText role="heading" variant="title" align="center">
-              {t('auth.welcomeTitle')}
+              {t(isRevoked ? 'auth.sessionEnded.title' : 'auth.welcomeTitle')}
             </AppText>
             <AppText color="textSecondary" align="center">
-              {t('auth.welcomeMessage')}
+              {t(isRevoked ? 'auth.sessionEnded.message' : 'auth.welcomeMessage')}
             </AppText>
           </View>
-          <SessionEndedNotice />
           <Button
+            variant={isRevoked ? 'secondary' : 'primary'}
             label={t('auth.registration.open')}
             onPress={() => navigation.navigate('CreateAccount')}
           />
           <Button
-            variant="secondary"
+            variant={isRevoked ? 'primary' : 'secondary'}
             label={t('auth.signIn')}
             onPress={() => navigation.navigate('SignIn')}
           />
@@ -62,7 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 16,
-    paddingVertical: 40,
+    paddingBottom: 40,
     marginBottom: -RADII.card,
   },
   introduction: { gap: 12, padding: 12, paddingBottom: 20 },
