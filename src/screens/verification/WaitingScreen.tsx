@@ -65,7 +65,7 @@ export const WaitingScreen = ({ navigation }: ScreenProps<'Waiting'>): ReactElem
           </Card>
         )}
         <RowGroup>
-          <ChangeEmailRow currentEmail={account.email} />
+          <ChangeEmailRow />
           <AboutRow />
         </RowGroup>
         <DeleteAccountLink />

@@ -5,6 +5,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '../../features/account/accountQuery';
 import { ListRow } from '../../shared/ui/ListRow';
 
 export const ChangePasswordRow = (): ReactElement => {
@@ -19,15 +20,16 @@ export const ChangePasswordRow = (): ReactElement => {
   );
 };
 
-/** Pass `currentEmail` on a screen that shows the address nowhere else. */
-export const ChangeEmailRow = ({ currentEmail }: { currentEmail?: string }): ReactElement => {
+/** Shows the address, so that a typing error can be seen. */
+export const ChangeEmailRow = (): ReactElement => {
   const { t } = useTranslation();
+  const { email } = useAccount();
   const navigation = useNavigation();
   return (
     <ListRow
       icon={AtSign}
       title={t('auth.emailChange.title')}
-      subtitle={currentEmail}
+      subtitle={email}
       onPress={() => navigation.navigate('ChangeEmail')}
     />
   );

@@ -21,7 +21,7 @@ export const ProfileRow = (): ReactElement => {
   const name = account.displayName ?? t('auth.profile.missingName');
   const profession = account.profession && t(`common.profession.${account.profession}`);
   const status = t(`auth.profile.status.${account.role}`);
-  const summary = [name, status, profession, account.email].filter(Boolean).join(', ');
+  const summary = [name, status, profession].filter(Boolean).join(', ');
 
   return (
     <Touchable
@@ -46,9 +46,6 @@ export const ProfileRow = (): ReactElement => {
             {profession}
           </AppText>
         )}
-        <AppText variant="caption" color="textSecondary">
-          {account.email}
-        </AppText>
       </View>
       <Icon icon={ChevronRight} color="iconMuted" />
     </Touchable>
