@@ -24,7 +24,6 @@ export const UnsavedChangesGuard = ({ isActive }: { isActive: boolean }): ReactE
       title={t('auth.unsavedChanges.title')}
       message={t('auth.unsavedChanges.message')}
       confirmLabel={t('auth.unsavedChanges.confirm')}
-      cancelLabel={t('auth.unsavedChanges.cancel')}
       onConfirm={leaveScreen}
       onCancel={() => setBlockedAction(null)}
     />
