@@ -13,6 +13,7 @@ use super::storage::{convert_storage_error, read_proof};
 use crate::{
     accounts::model::Profession,
     auth::access::Verifier,
+    badge_count::MAX_BADGE_COUNT,
     define_page,
     error::{ApiError, ApiResult},
     http::{
@@ -21,8 +22,6 @@ use crate::{
     },
     state::AppState,
 };
-
-const MAX_COUNTED_SUBMISSIONS: i64 = 100;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -116,7 +115,7 @@ pub async fn count_pending_submissions(
         PendingSubmissionCount,
         r#"SELECT count(*) AS "pending_count!"
            FROM (SELECT FROM pending_submissions LIMIT $1) AS counted"#,
-        MAX_COUNTED_SUBMISSIONS,
+        MAX_BADGE_COUNT,
     )
     .fetch_one(&state.pool)
     .await?;

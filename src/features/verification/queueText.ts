@@ -2,15 +2,6 @@ import type { PendingSubmission } from '../../shared/api/generated/api.schemas';
 import { i18n } from '../../shared/i18n';
 import { formatRelativeTime } from '../../shared/text/dates';
 
-/** The server stops counting here. */
-const MAX_QUEUE_COUNT = 100;
-
-export function formatQueueCount(count: number): string {
-  return count < MAX_QUEUE_COUNT
-    ? String(count)
-    : i18n.t('verification.queue.cappedCount', { limit: MAX_QUEUE_COUNT });
-}
-
 /** "Student · submitted 3 h ago" */
 export function describeSubmission({
   profession,

@@ -6,8 +6,8 @@ import {
   useQueueQuery,
   useQueueSize,
 } from '../../features/verification/queueQueries';
-import { formatQueueCount } from '../../features/verification/queueText';
 import type { ScreenProps } from '../../shared/navigation/routes';
+import { formatBadgeCount } from '../../shared/text/counts';
 import { Chip } from '../../shared/ui/Chip';
 import { NavigationBar } from '../../shared/ui/NavigationBar';
 import { OfflineNotice } from '../../shared/ui/OfflineNotice';
@@ -47,7 +47,7 @@ export const SubmissionReviewScreen = ({
             <Chip
               label={t('verification.review.position', {
                 position: index + 1,
-                total: formatQueueCount(queueSize),
+                total: formatBadgeCount(queueSize),
               })}
             />
           )

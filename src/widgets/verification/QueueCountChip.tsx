@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatQueueCount } from '../../features/verification/queueText';
+import { formatBadgeCount } from '../../shared/text/counts';
 import { Chip } from '../../shared/ui/Chip';
 
 /** Renders nothing while the queue is empty or its size is unknown. */
@@ -10,5 +10,5 @@ export const QueueCountChip = ({ count }: { count: number | undefined }): ReactE
   if (!count) {
     return null;
   }
-  return <Chip label={t('verification.queue.waitingCount', { total: formatQueueCount(count) })} />;
+  return <Chip label={t('verification.queue.waitingCount', { total: formatBadgeCount(count) })} />;
 };
