@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { runCommand } from '../bench/support/database.mjs';
 
 /** `cargo test` alone runs 256 cases of each property. */
-const CASE_COUNT = 10_000;
+const CASE_COUNT = process.env.PROPTEST_CASES ?? 10_000;
 
 const TEST_MODULES = {
   'Socket.IO': 'realtime::frames::tests',
