@@ -9,6 +9,7 @@ import { useDraftForm } from '../../features/discussions/useDraftForm';
 import { ThreadKind, type UpdateThreadRequest } from '../../shared/api/generated/api.schemas';
 import { TEXT_LIMITS } from '../../shared/api/generated/textLimits';
 import { validateLength } from '../../shared/text/validation';
+import { SIZES } from '../../shared/tokens/layout';
 import { ChoiceField } from '../../shared/ui/ChoiceField';
 import { ConfirmDialog } from '../../shared/ui/ConfirmDialog';
 import { FormTextField } from '../../shared/ui/FormTextField';
@@ -61,6 +62,7 @@ export const ThreadEditor = ({
         onChange={kindField.onChange}
       />
       <FormTextField
+        multiline
         control={control}
         name="title"
         validate={(title) => validateLength(title, TEXT_LIMITS.ThreadTitle)}
@@ -71,6 +73,7 @@ export const ThreadEditor = ({
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('body')}
+        style={styles.titleInput}
       />
       <FormTextField
         multiline
@@ -99,5 +102,6 @@ export const ThreadEditor = ({
 };
 
 const styles = StyleSheet.create({
+  titleInput: { minHeight: SIZES.touchTarget },
   bodyInput: { minHeight: 200 },
 });
