@@ -13,7 +13,7 @@ import {
 import { fillField } from '../support/forms';
 import { failRequests, goOffline, mockResponse, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 import { createTheme, CURRENT_THEME } from '../support/themes';
 
 const SEEDED_CASE_TITLE = 'Dabigatran capsules in a pill organiser';
@@ -39,6 +39,8 @@ test('report and block', async ({ page }) => {
   await pressButton(page, 'Options for the post by Noor L.');
   await captureScreen(page, 'discussions-menu');
   await pressButton(page, /^Report/);
+  // Acting on the bottom sheet while it grows would scroll its container.
+  await expect(getButton(page, 'Send report')).toBeInViewport({ ratio: 1 });
   await page.getByRole('radio', { name: 'Unsafe advice' }).click();
   await captureScreen(page, 'discussions-report');
   await pressButton(page, 'Cancel');
