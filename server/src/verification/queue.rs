@@ -111,10 +111,11 @@ pub async fn count_pending_submissions(
     State(state): State<AppState>,
     _verifier: Verifier,
 ) -> ApiResult<Json<PendingSubmissionCount>> {
+    // ORDER BY makes the planner use the queue's index instead of scanning users.
     let count = sqlx::query_as!(
         PendingSubmissionCount,
         r#"SELECT count(*) AS "pending_count!"
-           FROM (SELECT FROM pending_submissions LIMIT $1) AS counted"#,
+           FROM (SELECT FROM pending_submissions ORDER BY submitted_at, id LIMIT $1) AS counted"#,
         MAX_BADGE_COUNT,
     )
     .fetch_one(&state.pool)
