@@ -59,7 +59,7 @@ test('account settings', async ({ page }) => {
   await pressButton(page, 'Change password');
   await captureScreen(page, 'settings-password');
   await pressButton(page, 'Back');
-  await pressButton(page, 'Change email');
+  await pressButton(page, /^Change email/);
   await fillField(page, 'New email', 'c.roux@posolo.test');
   await fillField(page, 'Password', PASSWORD);
   await captureScreen(page, 'settings-email');
