@@ -27,27 +27,6 @@ LANGUAGE sql STABLE AS $$
     FROM unnest(tsvector_to_array(extract_search_words(search_text))) AS word
 $$;
 
--- The sentence or table row of `body` that best matches `query`, as an array of
--- {"text", "isMatch"} tokens, or NULL. It is quoted whole, because a cut could alter a dose.
-CREATE FUNCTION find_excerpt(body text, query tsquery) RETURNS jsonb LANGUAGE sql STABLE AS $$
-    WITH best AS (
-        SELECT sentence
-        FROM regexp_split_to_table(body, '\n|(?<=\S{3}[.!?]) (?=[[:upper:]])')
-                 WITH ORDINALITY AS sentences (sentence, sentence_number),
-             extract_search_words(sentence) AS words
-        WHERE words @@ query
-        ORDER BY ts_rank(words, query) DESC, sentence_number
-        LIMIT 1
-    )
-    SELECT jsonb_agg(
-        jsonb_build_object('text', token[1], 'isMatch', extract_search_words(token[1]) @@ query)
-        ORDER BY token_number
-    )
-    FROM best,
-         regexp_matches(normalize(sentence, NFC), '[[:alnum:]]+(?:\.\d+)?|[^[:alnum:]]+', 'g')
-             WITH ORDINALITY AS tokens (token, token_number)
-$$;
-
 -- The search index. Only the triggers below write to it.
 CREATE TABLE sheet_search_words (
     theme_id uuid PRIMARY KEY REFERENCES sheets ON DELETE CASCADE,
@@ -56,6 +35,51 @@ CREATE TABLE sheet_search_words (
     all_words tsvector NOT NULL
 );
 CREATE INDEX ON sheet_search_words USING gin (all_words) WITH (fastupdate = off);
+
+-- Each sentence or table row of a sheet, split into words and the text between them.
+CREATE TABLE sheet_sentences (
+    theme_id uuid NOT NULL REFERENCES sheets ON DELETE CASCADE,
+    sentence_number integer NOT NULL,
+    words tsvector NOT NULL,
+    tokens text[] NOT NULL,
+    -- The search words of each element of tokens.
+    token_words tsvector[] NOT NULL,
+    PRIMARY KEY (theme_id, sentence_number)
+);
+
+-- The sheet's sentence that best matches `query`, as an array of {"text", "isMatch"} tokens, or
+-- NULL. It is quoted whole, because a cut could alter a dose.
+CREATE FUNCTION find_excerpt(sheet_theme_id uuid, query tsquery) RETURNS jsonb
+LANGUAGE sql STABLE AS $$
+    WITH best AS (
+        SELECT tokens, token_words FROM sheet_sentences
+        WHERE theme_id = sheet_theme_id AND words @@ query
+        ORDER BY ts_rank(words, query) DESC, sentence_number
+        LIMIT 1
+    )
+    SELECT jsonb_agg(
+        jsonb_build_object('text', token.text, 'isMatch', token.words @@ query) ORDER BY token_number
+    )
+    FROM best, unnest(tokens, token_words) WITH ORDINALITY AS token (text, words, token_number)
+$$;
+
+CREATE FUNCTION index_sentences() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM sheet_sentences WHERE theme_id = NEW.theme_id;
+    INSERT INTO sheet_sentences (theme_id, sentence_number, words, tokens, token_words)
+    SELECT NEW.theme_id, sentence_number, extract_search_words(sentence),
+           array_agg(token[1] ORDER BY token_number),
+           array_agg(extract_search_words(token[1]) ORDER BY token_number)
+    FROM regexp_split_to_table(NEW.body_text, '\n|(?<=\S{3}[.!?]) (?=[[:upper:]])')
+             WITH ORDINALITY AS sentences (sentence, sentence_number),
+         regexp_matches(normalize(sentence, NFC), '[[:alnum:]]+(?:\.\d+)?|[^[:alnum:]]+', 'g')
+             WITH ORDINALITY AS matches (token, token_number)
+    GROUP BY sentence_number, sentence;
+    RETURN NULL;
+END
+$$;
+CREATE TRIGGER index_sentences AFTER INSERT OR UPDATE OF body_text ON sheets
+    FOR EACH ROW EXECUTE FUNCTION index_sentences();
 
 -- The trigger's argument names the column that holds the theme's id.
 CREATE FUNCTION index_sheet() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -31,14 +31,14 @@ pub async fn list_sheets(
 ) -> ApiResult<Json<SheetPage>> {
     let mut items = sqlx::query_as!(
         SheetSummary,
-        r#"SELECT sheets.theme_id AS "theme_id!", themes.title AS "title!",
+        r#"WITH bookmarked AS (SELECT theme_id FROM bookmarks WHERE user_id = $1)
+           SELECT sheets.theme_id AS "theme_id!", themes.title AS "title!",
                   themes.category AS "category!: _", themes.week_start AS "week_start!",
                   sheets.version AS "version!", sheets.revised_at AS "revised_at!",
-                  bookmarks.user_id IS NOT NULL AS "bookmarked!"
+                  themes.id IN (SELECT theme_id FROM bookmarked) AS "bookmarked!"
            FROM visible_themes AS themes
            JOIN sheets ON sheets.theme_id = themes.id
-           LEFT JOIN bookmarks ON bookmarks.theme_id = themes.id AND bookmarks.user_id = $1
-           WHERE (NOT $2 OR bookmarks.user_id IS NOT NULL)
+           WHERE (NOT $2 OR themes.id IN (SELECT theme_id FROM bookmarked))
              AND themes.week_start < coalesce($3, 'infinity'::date)
            ORDER BY themes.week_start DESC
            LIMIT $4"#,

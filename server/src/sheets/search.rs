@@ -63,15 +63,16 @@ pub async fn search_sheets(
         page.decode_cursor::<(bool, NaiveDate)>()?.unzip();
     // The page is selected first, so that excerpts are computed for its rows only.
     let mut rows = sqlx::query!(
-        r#"WITH page AS (
+        r#"WITH bookmarked AS (
+               SELECT theme_id FROM bookmarks WHERE user_id = $2
+           ), page AS (
                SELECT themes.id, themes.title, themes.category, themes.week_start,
                       words.title_words @@ query AS is_title_match,
-                      bookmarks.user_id IS NOT NULL AS bookmarked
+                      themes.id IN (SELECT theme_id FROM bookmarked) AS bookmarked
                FROM build_prefix_query($1, '&') AS query
                JOIN sheet_search_words AS words ON words.all_words @@ query
                JOIN visible_themes AS themes ON themes.id = words.theme_id
-               LEFT JOIN bookmarks ON bookmarks.theme_id = themes.id AND bookmarks.user_id = $2
-               WHERE (NOT $3 OR bookmarks.user_id IS NOT NULL)
+               WHERE (NOT $3 OR themes.id IN (SELECT theme_id FROM bookmarked))
                  AND (words.title_words @@ query, themes.week_start)
                      < (coalesce($4, true), coalesce($5, 'infinity'::date))
                ORDER BY is_title_match DESC, themes.week_start DESC
@@ -81,7 +82,7 @@ pub async fn search_sheets(
                   page.category AS "category!: ThemeCategory", page.week_start AS "week_start!",
                   sheets.version, sheets.revised_at, page.bookmarked AS "bookmarked!",
                   page.is_title_match AS "is_title_match!",
-                  coalesce(find_excerpt(sheets.body_text, build_prefix_query($1, '|')), '[]')
+                  coalesce(find_excerpt(page.id, build_prefix_query($1, '|')), '[]')
                       AS "tokens!: sqlx::types::Json<Vec<ExcerptSegment>>"
            FROM page JOIN sheets ON sheets.theme_id = page.id
            ORDER BY page.is_title_match DESC, page.week_start DESC"#,
