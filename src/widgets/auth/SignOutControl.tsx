@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { selectHasUnsentAnswers } from '../../features/attempts/answerQueueSlice';
 import { useSignOut } from '../../features/session/useSignOut';
-import { useAppSelector } from '../../features/store/hooks';
+import { useAppStore } from '../../features/store/hooks';
 import { ConfirmDialog } from '../../shared/ui/ConfirmDialog';
 import { ListRow } from '../../shared/ui/ListRow';
 import { TextButton } from '../../shared/ui/TextButton';
@@ -13,14 +13,23 @@ import { TextButton } from '../../shared/ui/TextButton';
 export const SignOutControl = ({ appearance }: { appearance: 'row' | 'link' }): ReactElement => {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const hasUnsentAnswers = useAppSelector(selectHasUnsentAnswers);
-  const hasDrafts = useAppSelector(({ drafts }) =>
-    Object.values(drafts).some((text) => text.trim() !== ''),
-  );
+  const store = useAppStore();
+  const [warning, setWarning] = useState<'unsentAnswers' | 'drafts'>('drafts');
   const [isWarningOpen, setIsWarningOpen] = useState(false);
   const label = t('auth.signOut.label');
-  const warning = hasUnsentAnswers ? 'unsentAnswers' : 'drafts';
-  const requestSignOut = hasUnsentAnswers || hasDrafts ? () => setIsWarningOpen(true) : signOut;
+
+  const requestSignOut = (): void => {
+    // A selector would render this control when the user starts a draft on another screen.
+    const state = store.getState();
+    const hasUnsentAnswers = selectHasUnsentAnswers(state);
+    const hasDrafts = Object.values(state.drafts).some((text) => text.trim() !== '');
+    if (hasUnsentAnswers || hasDrafts) {
+      setWarning(hasUnsentAnswers ? 'unsentAnswers' : 'drafts');
+      setIsWarningOpen(true);
+    } else {
+      signOut();
+    }
+  };
 
   return (
     <>
