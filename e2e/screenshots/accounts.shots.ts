@@ -3,7 +3,7 @@ import { getButton, getText, pressButton, selectTab } from '../support/actions';
 import { fillField } from '../support/forms';
 import { failRequests, goOffline, mockResponse, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 import {
   NEW_ACCOUNT,
   openQueueAsVerifier,
@@ -137,6 +137,7 @@ test('queue and review', async ({ page }) => {
   await captureScreen(page, 'verifier-viewer');
   await pressButton(page, 'Close');
   await pressButton(page, 'Reject');
+  await expect(getButton(page, 'Reject proof')).toBeInViewport({ ratio: 1 });
   await page.getByRole('radio', { name: 'Expired' }).click();
   await captureScreen(page, 'verifier-rejection');
   await pressButton(page, 'Cancel');
