@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Feedback, QuestionPrompt } from '../../shared/api/generated/api.schemas';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
@@ -36,9 +36,19 @@ export const QuestionPlayer = ({
 }: QuestionPlayerProps): ReactElement => {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const correctOptionRef = useRef<View>(null);
   const [selectedOptionIds, setSelectedOptionIds] = useState<string[]>([]);
   const finalOptionIds = feedback?.selectedOptionIds ?? savedOptionIds;
   useAnnouncement(question.stem);
+
+  const scrollToCorrectOption = (): void => {
+    if (contentRef.current) {
+      correctOptionRef.current?.measureLayout(contentRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({ y, animated: false }),
+      );
+    }
+  };
 
   return (
     <>
@@ -46,16 +56,19 @@ export const QuestionPlayer = ({
         ref={scrollViewRef}
         tabIndex={0}
         contentContainerStyle={styles.content}
-        // The feedback panel shrinks this view and could cover the graded options.
-        onLayout={() => feedback && scrollViewRef.current?.scrollToEnd({ animated: false })}
+        // The feedback panel shrinks this view and could cover the correct option.
+        onLayout={scrollToCorrectOption}
       >
-        {header}
-        <QuestionView
-          question={question}
-          selectedOptionIds={finalOptionIds ?? selectedOptionIds}
-          feedback={feedback}
-          onChange={finalOptionIds || isSubmitting ? undefined : setSelectedOptionIds}
-        />
+        <View ref={contentRef}>
+          {header}
+          <QuestionView
+            question={question}
+            selectedOptionIds={finalOptionIds ?? selectedOptionIds}
+            feedback={feedback}
+            correctOptionRef={correctOptionRef}
+            onChange={finalOptionIds || isSubmitting ? undefined : setSelectedOptionIds}
+          />
+        </View>
       </ScrollView>
       {finalOptionIds ? (
         <FeedbackPanel {...panelProps} stem={question.stem} feedback={feedback} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +10,8 @@ type QuestionViewProps = {
   question: QuestionPrompt;
   selectedOptionIds: string[];
   feedback?: Feedback;
+  /** Receives the first correct option once there is feedback. */
+  correctOptionRef?: Ref<View>;
   /** Omit it to lock the selection. */
   onChange?: (optionIds: string[]) => void;
 };
@@ -33,9 +35,13 @@ export const QuestionView = ({
   question,
   selectedOptionIds,
   feedback,
+  correctOptionRef,
   onChange,
 }: QuestionViewProps): ReactElement => {
   const { t } = useTranslation();
+  const firstCorrectIndex = question.options.findIndex(({ id }) =>
+    feedback?.correctOptionIds.includes(id),
+  );
 
   const toggleOption = (optionId: string): string[] => {
     if (!question.multiple) {
@@ -65,15 +71,16 @@ export const QuestionView = ({
       </View>
       <View role={question.multiple ? 'group' : 'radiogroup'} style={styles.options}>
         {question.options.map(({ id, text }, index) => (
-          <AnswerOption
-            key={id}
-            text={text}
-            kind={question.multiple ? 'checkbox' : 'radio'}
-            isSelected={selectedOptionIds.includes(id)}
-            grade={feedback && gradeOption(id, feedback)}
-            peerPercentage={feedback?.peerRates?.percentages[index]}
-            onPress={onChange && (() => onChange(toggleOption(id)))}
-          />
+          <View key={id} ref={index === firstCorrectIndex ? correctOptionRef : undefined}>
+            <AnswerOption
+              text={text}
+              kind={question.multiple ? 'checkbox' : 'radio'}
+              isSelected={selectedOptionIds.includes(id)}
+              grade={feedback && gradeOption(id, feedback)}
+              peerPercentage={feedback?.peerRates?.percentages[index]}
+              onPress={onChange && (() => onChange(toggleOption(id)))}
+            />
+          </View>
         ))}
       </View>
     </View>
