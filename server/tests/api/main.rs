@@ -15,6 +15,7 @@ mod progress;
 mod realtime;
 mod repetition;
 mod revisions;
+mod route_guards;
 mod sheets;
 mod subscriptions;
 mod support;
