@@ -5,12 +5,16 @@ CREATE TABLE attempts (
     quiz_version_id uuid NOT NULL REFERENCES quiz_versions,
     -- The shuffled order in which this attempt presents its questions.
     question_ids uuid[] NOT NULL,
-    answer_count integer NOT NULL DEFAULT 0,
+    -- Answers are columns, not rows, so that storing one is a single update with no foreign-key
+    -- check. Their order of arrival fixes the running score that each reports.
+    answered_question_ids uuid[] NOT NULL DEFAULT '{}' CHECK (answered_question_ids <@ question_ids),
+    selected_option_ids uuid[] NOT NULL DEFAULT '{}',
+    answer_count integer NOT NULL GENERATED ALWAYS AS (cardinality(answered_question_ids)) STORED,
     started_at timestamptz NOT NULL DEFAULT now(),
     last_activity_at timestamptz NOT NULL DEFAULT now(),
     -- The remaining columns are set when the attempt finishes.
     finished_at timestamptz,
-    attempt_number integer CHECK (attempt_number > 0),
+    attempt_number integer,
     score integer CHECK (score BETWEEN 0 AND 100),
     previous_best_score integer,
     CHECK (num_nulls(finished_at, attempt_number, score) IN (0, 3)),
@@ -21,14 +25,12 @@ CREATE UNIQUE INDEX attempts_one_open_per_quiz ON attempts (user_id, quiz_id)
 CREATE INDEX ON attempts (user_id, finished_at, id);
 CREATE INDEX ON attempts (user_id, quiz_id);
 
-CREATE TABLE attempt_answers (
-    attempt_id uuid NOT NULL REFERENCES attempts ON DELETE CASCADE,
-    question_id uuid NOT NULL REFERENCES questions,
-    -- Order of arrival, from 1. It fixes the running score that each answer reports.
-    answer_number integer NOT NULL,
-    option_ids uuid[] NOT NULL CHECK (cardinality(option_ids) > 0),
-    PRIMARY KEY (attempt_id, question_id)
-);
+CREATE VIEW attempt_answers AS
+SELECT attempts.id AS attempt_id, answered.question_id,
+       ARRAY(SELECT id FROM options
+             WHERE question_id = answered.question_id AND id = ANY(selected_option_ids)
+             ORDER BY position) AS option_ids
+FROM attempts, unnest(answered_question_ids) AS answered (question_id);
 
 -- Summary of one user's finished attempts at one quiz, across its versions.
 CREATE TABLE quiz_results (

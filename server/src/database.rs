@@ -7,11 +7,13 @@ use apalis_postgres::PostgresStorage;
 use clap::Args;
 use secrecy::{ExposeSecret, SecretString};
 use sqlx::{
-    PgPool,
+    Connection, PgPool,
     postgres::{PgConnectOptions, PgPoolOptions},
 };
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+/// SQLx pings a connection when it is released, so testing a recent one again only adds latency.
+const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_millis(250);
 
 #[derive(Args)]
 pub struct DatabaseConfig {
@@ -35,6 +37,15 @@ pub async fn open_pool(options: PgConnectOptions, pool_size: u32) -> sqlx::Resul
     PgPoolOptions::new()
         .max_connections(pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNTESTED_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect_with(options)
         .await
 }

@@ -2,6 +2,7 @@ use std::{net::SocketAddr, sync::Arc};
 
 use anyhow::Context;
 use clap::{Args, Parser};
+use mimalloc::MiMalloc;
 use posolo_server::{
     accounts::{model::Role, roles::assign_role},
     auth::credentials::EmailAddress,
@@ -16,6 +17,10 @@ use posolo_server::{
 };
 use tokio::net::TcpListener;
 use tracing_subscriber::EnvFilter;
+
+/// glibc's allocator retains hundreds of megabytes of freed Argon2 buffers after a burst of logins.
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
 
 #[derive(Parser)]
 #[command(version, about = "The Posolo API server")]

@@ -1,17 +1,20 @@
 use axum::{Json, extract::State};
 use garde::Validate;
 use serde::Deserialize;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, types::Json as SqlJson};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
+    annotations::QuestionAnnotation,
+    answer_log::{AnswerLog, AttemptAnswer},
+    expiry::calculate_idle_cutoff,
     feedback::normalize_selection,
-    record::{AnswerRecord, AttemptRecord, load_attempt_for_question},
-    view::AttemptAnswer,
+    record::load_attempt,
 };
 use crate::{
     auth::access::ActiveSubscriber,
+    content::questions::load_quiz_questions,
     error::{ApiError, ApiResult, ErrorCode},
     http::extract::{Path, ValidJson},
     state::AppState,
@@ -44,69 +47,62 @@ pub async fn submit_answer(
     ValidJson(request): ValidJson<AnswerRequest>,
 ) -> ApiResult<Json<AttemptAnswer>> {
     let mut connection = state.pool.acquire().await?;
-    // Repeats only when a concurrent request stored an answer, so at most once per question.
-    loop {
-        let attempt =
-            load_attempt_for_question(&mut connection, user.id, id, request.question_id).await?;
-        if let Some(answer) = apply_answer(&mut connection, attempt, &request).await? {
-            return Ok(Json(answer));
-        }
-    }
-}
-
-/// Returns `None` if `attempt` changed after it was loaded.
-async fn apply_answer(
-    connection: &mut PgConnection,
-    mut attempt: AttemptRecord,
-    request: &AnswerRequest,
-) -> ApiResult<Option<AttemptAnswer>> {
-    if attempt.withdrawn {
-        return Err(ApiError::not_found("theme_id", attempt.theme_id));
-    }
     let question_id = request.question_id;
-    let question = attempt.find_question(question_id).cloned().ok_or_else(|| {
-        let message = format!("question_id {question_id} is not in attempt_id {}", attempt.id);
-        ApiError::invalid_field("questionId", message)
-    })?;
-    let option_ids = normalize_selection(&question, &request.option_ids)?;
+    let questions = load_quiz_questions(&mut connection, question_id).await?;
+    let Some(question) = questions.iter().find(|question| question.id == question_id) else {
+        return Err(explain_refusal(&mut connection, user.id, id, question_id).await);
+    };
+    let option_ids = normalize_selection(question, &request.option_ids)?;
 
-    if let Some(index) = attempt.answers.iter().position(|answer| answer.question_id == question_id)
-    {
-        if attempt.answers[index].option_ids != option_ids {
+    // The row lock orders concurrent answers, and a question that has an answer keeps it.
+    let attempt = sqlx::query!(
+        r#"UPDATE attempts
+           SET last_activity_at = now(),
+               answered_question_ids = answered_question_ids
+                   || CASE WHEN $3 <> ALL(answered_question_ids) THEN ARRAY[$3::uuid] END,
+               selected_option_ids = selected_option_ids
+                   || CASE WHEN $3 <> ALL(answered_question_ids) THEN $4::uuid[] END
+           WHERE id = $1 AND user_id = $2 AND $3 = ANY(question_ids)
+             AND (finished_at IS NOT NULL OR last_activity_at > $5)
+             AND (SELECT withdrawn_at IS NULL FROM quizzes JOIN themes ON themes.id = theme_id
+                  WHERE quizzes.id = quiz_id)
+           RETURNING answered_question_ids, selected_option_ids,
+               (SELECT to_json(question_annotations) FROM question_annotations WHERE question_id = $3)
+                   AS "annotation!: SqlJson<QuestionAnnotation>""#,
+        id,
+        user.id,
+        question_id,
+        &option_ids,
+        calculate_idle_cutoff(),
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
+    let Some(attempt) = attempt else {
+        return Err(explain_refusal(&mut connection, user.id, id, question_id).await);
+    };
+
+    AnswerLog::new(questions, &attempt.answered_question_ids, &attempt.selected_option_ids)
+        .grade_answer(&attempt.annotation)
+        .filter(|stored_answer| stored_answer.feedback.selected_option_ids == option_ids)
+        .map(Json)
+        .ok_or_else(|| {
             let message = format!("question_id {question_id} already has a different answer");
-            return Err(ApiError::new(ErrorCode::AnswerConflict, message));
-        }
-        return Ok(Some(AttemptAnswer::new(&attempt, index, &question)));
-    }
-
-    let answer = AnswerRecord { question_id, option_ids };
-    if !insert_answer(connection, &attempt, &answer).await? {
-        return Ok(None);
-    }
-    attempt.answers.push(answer);
-    Ok(Some(AttemptAnswer::new(&attempt, attempt.answers.len() - 1, &question)))
+            ApiError::new(ErrorCode::AnswerConflict, message)
+        })
 }
 
-/// Stores `answer` only if the database still holds exactly the answers of `attempt`.
-async fn insert_answer(
+async fn explain_refusal(
     connection: &mut PgConnection,
-    attempt: &AttemptRecord,
-    answer: &AnswerRecord,
-) -> sqlx::Result<bool> {
-    let insertion = sqlx::query!(
-        "WITH attempt AS (
-             UPDATE attempts SET answer_count = answer_count + 1, last_activity_at = now()
-             WHERE id = $1 AND answer_count = $2
-             RETURNING id, answer_count
-         )
-         INSERT INTO attempt_answers (attempt_id, answer_number, question_id, option_ids)
-         SELECT id, answer_count, $3, $4 FROM attempt",
-        attempt.id,
-        attempt.answers.len() as i32,
-        answer.question_id,
-        &answer.option_ids,
-    )
-    .execute(connection)
-    .await?;
-    Ok(insertion.rows_affected() == 1)
+    user_id: Uuid,
+    attempt_id: Uuid,
+    question_id: Uuid,
+) -> ApiError {
+    match load_attempt(connection, user_id, attempt_id).await {
+        Err(error) => error,
+        Ok(attempt) if attempt.withdrawn => ApiError::not_found("theme_id", attempt.theme_id),
+        Ok(_) => {
+            let message = format!("question_id {question_id} is not in attempt_id {attempt_id}");
+            ApiError::invalid_field("questionId", message)
+        }
+    }
 }

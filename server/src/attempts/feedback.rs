@@ -36,16 +36,15 @@ pub struct Feedback {
     pub answer_change: Option<AnswerChange>,
 }
 
+/// Those of `option_ids` that belong to `question`, in its option order.
+pub fn filter_selection(question: &Question, option_ids: &[Uuid]) -> Vec<Uuid> {
+    question.options.iter().map(|option| option.id).filter(|id| option_ids.contains(id)).collect()
+}
+
 /// Checks that `option_ids` is a possible answer to `question`, and returns it in the question's
 /// option order so that equal selections compare equal.
 pub fn normalize_selection(question: &Question, option_ids: &[Uuid]) -> ApiResult<Vec<Uuid>> {
-    let selection: Vec<Uuid> = question
-        .options
-        .iter()
-        .map(|option| option.id)
-        .filter(|id| option_ids.contains(id))
-        .collect();
-
+    let selection = filter_selection(question, option_ids);
     let message = if let Some(foreign_id) = option_ids.iter().find(|id| !selection.contains(id)) {
         format!("option_id {foreign_id} does not belong to question_id {}", question.id)
     } else if selection.len() != option_ids.len() {

@@ -52,7 +52,7 @@ pub async fn score_attempt(
     if attempt.result.is_some() {
         return Ok(attempt);
     }
-    let unanswered_count = attempt.questions.len() - attempt.answers.len();
+    let unanswered_count = attempt.answers.count_unanswered();
     if unanswered_count > 0 {
         let message =
             format!("attempt_id {attempt_id} has {unanswered_count} unanswered questions");
@@ -75,7 +75,7 @@ async fn store_result(
     user_id: Uuid,
     attempt: &AttemptRecord,
 ) -> ApiResult<AttemptResult> {
-    let score = attempt.calculate_running_score(attempt.answers.len());
+    let score = attempt.answers.calculate_total_score();
     // The subquery on `quiz_results` reads the row as it was before this statement's upsert.
     let row = sqlx::query!(
         r#"WITH result AS (

@@ -2,6 +2,7 @@
 
 pub mod annotations;
 pub mod answer;
+pub mod answer_log;
 pub mod counters;
 pub mod expiry;
 pub mod feedback;

@@ -6,15 +6,12 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    feedback::{Feedback, grade_selection},
+    answer_log::AttemptAnswer,
     record::{AttemptRecord, AttemptResult, load_attempt},
 };
 use crate::{
     auth::access::ApprovedUser,
-    content::{
-        model::QuizKind,
-        questions::{Question, QuestionPrompt},
-    },
+    content::{model::QuizKind, questions::QuestionPrompt},
     error::ApiResult,
     http::extract::Path,
     state::AppState,
@@ -37,44 +34,17 @@ pub struct Attempt {
     result: Option<AttemptResult>,
 }
 
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct AttemptAnswer {
-    question_id: Uuid,
-    feedback: Feedback,
-    /// Score out of 100 after this answer.
-    running_score: i32,
-    /// Increase of the running score due to this answer.
-    score_gain: i32,
-}
-
-impl AttemptAnswer {
-    /// Describes `attempt.answers[answer_index]`, which answers `question`.
-    pub fn new(attempt: &AttemptRecord, answer_index: usize, question: &Question) -> Self {
-        let running_score = attempt.calculate_running_score(answer_index + 1);
-        let mut feedback = grade_selection(question, &attempt.answers[answer_index].option_ids);
-        if let Some(annotation) = attempt.find_annotation(question.id) {
-            feedback = annotation.annotate_feedback(question, feedback);
-        }
-        Self {
-            question_id: question.id,
-            feedback,
-            running_score,
-            score_gain: running_score - attempt.calculate_running_score(answer_index),
-        }
-    }
-}
-
 impl From<AttemptRecord> for Attempt {
     fn from(record: AttemptRecord) -> Self {
         let (questions, answers) = if record.withdrawn {
             (Vec::new(), Vec::new())
         } else {
-            let questions = record.question_ids.iter().filter_map(|&id| record.find_question(id));
+            let questions =
+                record.question_ids.iter().filter_map(|&id| record.answers.find_question(id));
             let answers = record
-                .iter_answers()
-                .enumerate()
-                .map(|(index, (question, _))| AttemptAnswer::new(&record, index, question));
+                .annotations
+                .iter()
+                .filter_map(|annotation| record.answers.grade_answer(annotation));
             (questions.map(QuestionPrompt::from).collect(), answers.collect())
         };
         Self {

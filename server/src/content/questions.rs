@@ -1,7 +1,14 @@
 //! Questions of published quiz versions.
 
+use std::{
+    num::NonZero,
+    sync::{Arc, LazyLock},
+};
+
+use lru::LruCache;
 use serde::Serialize;
 use sqlx::PgConnection;
+use tokio::sync::Mutex;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -70,23 +77,39 @@ struct OptionRow {
     correct: bool,
 }
 
-/// Loads a version's questions and options in the author's order.
-pub async fn load_questions(
+const MAX_CACHED_QUESTIONS: NonZero<usize> = NonZero::new(4096).unwrap();
+
+/// Maps a question id to the questions of its quiz version, which is immutable and so never stale.
+static QUESTION_CACHE: LazyLock<Mutex<LruCache<Uuid, Arc<[Question]>>>> =
+    LazyLock::new(|| Mutex::new(LruCache::new(MAX_CACHED_QUESTIONS)));
+
+/// Loads, in the author's order, the questions of the quiz version that has `question_id`. The
+/// result is empty for an unknown id.
+pub async fn load_quiz_questions(
     connection: &mut PgConnection,
-    quiz_version_id: Uuid,
-) -> sqlx::Result<Vec<Question>> {
+    question_id: Uuid,
+) -> sqlx::Result<Arc<[Question]>> {
+    if let Some(questions) = QUESTION_CACHE.lock().await.get(&question_id) {
+        return Ok(questions.clone());
+    }
     let rows = sqlx::query_as!(
         OptionRow,
         "SELECT questions.id, question_key, stem, multiple, explanation, points,
                 options.id AS option_id, option_key, options.text, correct
          FROM questions JOIN options ON options.question_id = questions.id
-         WHERE quiz_version_id = $1
+         WHERE quiz_version_id = (SELECT quiz_version_id FROM questions WHERE id = $1)
          ORDER BY questions.position, options.position",
-        quiz_version_id,
+        question_id,
     )
     .fetch_all(connection)
     .await?;
-    Ok(group_options(&rows))
+
+    let questions: Arc<[Question]> = group_options(&rows).into();
+    let mut cache = QUESTION_CACHE.lock().await;
+    for question in questions.iter() {
+        cache.put(question.id, questions.clone());
+    }
+    Ok(questions)
 }
 
 /// Loads questions of any quiz versions, in the order of `question_ids`.

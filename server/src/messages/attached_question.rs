@@ -8,7 +8,7 @@ use uuid::Uuid;
 use super::Participant;
 use crate::{
     attempts::feedback::{Feedback, grade_selection},
-    content::questions::{QuestionPrompt, load_questions},
+    content::questions::{QuestionPrompt, load_quiz_questions},
 };
 
 #[derive(Serialize, ToSchema)]
@@ -52,7 +52,7 @@ pub(super) async fn load_attached_question(
 
     let answered = row.selected_option_ids.is_some();
     let selection = row.selected_option_ids.unwrap_or_default();
-    let questions = load_questions(connection, row.quiz_version_id).await?;
+    let questions = load_quiz_questions(connection, row.id).await?;
     Ok(questions.iter().find(|question| question.id == row.id).map(|question| AttachedQuestion {
         prompt: question.into(),
         answered,

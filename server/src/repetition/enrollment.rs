@@ -16,7 +16,8 @@ pub async fn enroll_missed_questions(
     finished_at: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     let (question_keys, question_ids, correct_flags): (Vec<Uuid>, Vec<Uuid>, Vec<bool>) = attempt
-        .iter_answers()
+        .answers
+        .iter()
         .map(|(question, option_ids)| {
             (question.question_key, question.id, earns_full_credit(question, option_ids))
         })

@@ -4,10 +4,9 @@ use anyhow::Context;
 use chrono::{DateTime, TimeDelta, Utc};
 use posolo_server::{
     attempts::finish::score_attempt,
-    content::questions::{Question, load_questions},
+    content::questions::{Question, load_quiz_questions},
 };
 use rand::{RngExt, SeedableRng, rngs::StdRng, seq::IndexedRandom};
-use serde_json::json;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -37,13 +36,13 @@ pub async fn seed_attempts(transaction: &mut PgConnection, ids: &SeedIds) -> any
                 (Utc::now() - quiz.visible_at).min(TimeDelta::days(rng.random_range(2..7)));
             let interval = period / (participants.len() as i32 + 1);
             for (number, (user_id, success_rate)) in (1..).zip(participants) {
-                let selections = quiz
+                let option_ids = quiz
                     .questions
                     .iter()
-                    .map(|question| select_options(&mut rng, question, success_rate))
+                    .flat_map(|question| select_options(&mut rng, question, success_rate))
                     .collect();
                 let finished_at = quiz.visible_at + interval * number;
-                insert_attempt(transaction, user_id, &quiz, selections, finished_at).await?;
+                insert_attempt(transaction, user_id, &quiz, option_ids, finished_at).await?;
             }
         }
     }
@@ -93,8 +92,10 @@ async fn load_quizzes(
     theme_id: Uuid,
 ) -> anyhow::Result<Vec<SeedQuiz>> {
     let rows = sqlx::query!(
-        "SELECT quizzes.id, current_version_id, visible_at
-         FROM quizzes JOIN themes ON themes.id = theme_id
+        "SELECT quizzes.id, current_version_id, visible_at, questions.id AS first_question_id
+         FROM quizzes
+         JOIN themes ON themes.id = theme_id
+         JOIN questions ON quiz_version_id = current_version_id AND position = 0
          WHERE theme_id = $1 ORDER BY kind",
         theme_id,
     )
@@ -109,36 +110,31 @@ async fn load_quizzes(
             visible_at: row
                 .visible_at
                 .with_context(|| format!("theme_id {theme_id} is not published"))?,
-            questions: load_questions(transaction, row.current_version_id).await?,
+            questions: load_quiz_questions(transaction, row.first_question_id).await?.to_vec(),
         });
     }
     Ok(quizzes)
 }
 
-/// `selections` holds the option ids for each of `quiz.questions`.
 async fn insert_attempt(
     transaction: &mut PgConnection,
     user_id: Uuid,
     quiz: &SeedQuiz,
-    selections: Vec<Vec<Uuid>>,
+    option_ids: Vec<Uuid>,
     finished_at: DateTime<Utc>,
 ) -> anyhow::Result<()> {
     let attempt_id = Uuid::now_v7();
     let question_ids: Vec<Uuid> = quiz.questions.iter().map(|question| question.id).collect();
     sqlx::query!(
-        "WITH attempt AS (
-             INSERT INTO attempts (id, user_id, quiz_id, quiz_version_id, question_ids, answer_count)
-             VALUES ($1, $2, $3, $4, $5, cardinality($5::uuid[]))
-         )
-         INSERT INTO attempt_answers (attempt_id, question_id, answer_number, option_ids)
-         SELECT $1, $5[number], number, ARRAY(SELECT jsonb_array_elements_text(selection)::uuid)
-         FROM jsonb_array_elements($6) WITH ORDINALITY AS selections (selection, number)",
+        "INSERT INTO attempts (id, user_id, quiz_id, quiz_version_id, question_ids,
+                               answered_question_ids, selected_option_ids)
+         VALUES ($1, $2, $3, $4, $5, $5, $6)",
         attempt_id,
         user_id,
         quiz.id,
         quiz.version_id,
         &question_ids,
-        json!(selections),
+        &option_ids,
     )
     .execute(&mut *transaction)
     .await?;

@@ -10,9 +10,9 @@ async fn get_history(learner: &TestUser) -> Value {
 /// Adds `copy_count` copies of each attempt, with a score of 0, all finished one day before it.
 async fn insert_earlier_attempts(server: &TestServer, copy_count: i32) {
     sqlx::query(
-        "INSERT INTO attempts (id, user_id, quiz_id, quiz_version_id, question_ids, answer_count,
-                               finished_at, attempt_number, score)
-         SELECT gen_random_uuid(), user_id, quiz_id, quiz_version_id, question_ids, answer_count,
+        "INSERT INTO attempts (id, user_id, quiz_id, quiz_version_id, question_ids,
+                               answered_question_ids, finished_at, attempt_number, score)
+         SELECT gen_random_uuid(), user_id, quiz_id, quiz_version_id, question_ids, question_ids,
                 finished_at - interval '1 day', attempt_number + copy_number, 0
          FROM attempts, generate_series(1, $1) AS copy_number",
     )
