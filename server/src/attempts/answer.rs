@@ -1,4 +1,4 @@
-use axum::{Json, extract::State};
+use axum::Json;
 use garde::Validate;
 use serde::Deserialize;
 use sqlx::{PgConnection, types::Json as SqlJson};
@@ -13,11 +13,10 @@ use super::{
     record::load_attempt,
 };
 use crate::{
-    auth::access::ActiveSubscriber,
+    auth::access::{ActiveSubscriber, WithConnection},
     content::questions::load_quiz_questions,
     error::{ApiError, ApiResult, ErrorCode},
     http::extract::{Path, ValidJson},
-    state::AppState,
 };
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -41,12 +40,10 @@ pub struct AnswerRequest {
     responses((status = OK, body = AttemptAnswer))
 )]
 pub async fn submit_answer(
-    State(state): State<AppState>,
-    ActiveSubscriber(user): ActiveSubscriber,
+    WithConnection(ActiveSubscriber(user), mut connection): WithConnection<ActiveSubscriber>,
     Path(id): Path<Uuid>,
     ValidJson(request): ValidJson<AnswerRequest>,
 ) -> ApiResult<Json<AttemptAnswer>> {
-    let mut connection = state.pool.acquire().await?;
     let question_id = request.question_id;
     let questions = load_quiz_questions(&mut connection, question_id).await?;
     let Some(question) = questions.iter().find(|question| question.id == question_id) else {
@@ -64,8 +61,8 @@ pub async fn submit_answer(
                    || CASE WHEN $3 <> ALL(answered_question_ids) THEN $4::uuid[] END
            WHERE id = $1 AND user_id = $2 AND $3 = ANY(question_ids)
              AND (finished_at IS NOT NULL OR last_activity_at > $5)
-             AND (SELECT withdrawn_at IS NULL FROM quizzes JOIN themes ON themes.id = theme_id
-                  WHERE quizzes.id = quiz_id)
+             AND (SELECT withdrawn_at IS NULL FROM themes
+                  WHERE id = (SELECT theme_id FROM quizzes WHERE id = quiz_id))
            RETURNING answered_question_ids, selected_option_ids,
                (SELECT to_json(question_annotations) FROM question_annotations WHERE question_id = $3)
                    AS "annotation!: SqlJson<QuestionAnnotation>""#,

@@ -1,5 +1,5 @@
-use axum::{Json, extract::State};
-use sqlx::PgConnection;
+use axum::Json;
+use sqlx::{Connection, PgConnection};
 use uuid::Uuid;
 
 use super::{
@@ -9,11 +9,10 @@ use super::{
 };
 use crate::{
     accounts::model::Role,
-    auth::access::ActiveSubscriber,
+    auth::access::{ActiveSubscriber, WithConnection},
     error::{ApiError, ApiResult, ErrorCode},
     http::extract::Path,
     repetition::enrollment::enroll_missed_questions,
-    state::AppState,
 };
 
 /// Finish an attempt whose questions are all answered. Repeating it returns the same result.
@@ -23,11 +22,10 @@ use crate::{
     responses((status = OK, body = Attempt))
 )]
 pub async fn finish_attempt(
-    State(state): State<AppState>,
-    ActiveSubscriber(user): ActiveSubscriber,
+    WithConnection(ActiveSubscriber(user), mut connection): WithConnection<ActiveSubscriber>,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Attempt>> {
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = connection.begin().await?;
     let attempt = score_attempt(&mut transaction, user.id, id).await?;
     transaction.commit().await?;
     Ok(Json(attempt.into()))

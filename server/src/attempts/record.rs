@@ -61,9 +61,10 @@ pub async fn load_attempt(
         r#"SELECT quiz_id, quiz_version_id, kind AS "quiz_kind: QuizKind", theme_id, title,
                   withdrawn_at, question_ids, finished_at, score, previous_best_score,
                   answered_question_ids, selected_option_ids,
-                  (SELECT json_agg(question_annotations
-                                   ORDER BY array_position(answered_question_ids, question_id))
-                   FROM question_annotations WHERE question_id = ANY(answered_question_ids)
+                  (SELECT json_agg(
+                       (SELECT question_annotations FROM question_annotations WHERE question_id = id)
+                       ORDER BY answer_number)
+                   FROM unnest(answered_question_ids) WITH ORDINALITY AS answers (id, answer_number)
                   ) AS "annotations: Json<Vec<QuestionAnnotation>>"
            FROM attempts
            JOIN quizzes ON quizzes.id = quiz_id

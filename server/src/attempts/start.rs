@@ -1,4 +1,4 @@
-use axum::{Json, extract::State};
+use axum::Json;
 use garde::Validate;
 use serde::Deserialize;
 use utoipa::ToSchema;
@@ -6,10 +6,12 @@ use uuid::Uuid;
 
 use super::{expiry::calculate_idle_cutoff, record::load_attempt, view::Attempt};
 use crate::{
-    auth::{access::ActiveSubscriber, sessions::create_deleted_account_error},
+    auth::{
+        access::{ActiveSubscriber, WithConnection},
+        sessions::create_deleted_account_error,
+    },
     error::{ApiError, ApiResult, ConstraintResult},
     http::extract::ValidJson,
-    state::AppState,
 };
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -26,11 +28,9 @@ pub struct StartAttemptRequest {
     responses((status = OK, body = Attempt))
 )]
 pub async fn start_attempt(
-    State(state): State<AppState>,
-    ActiveSubscriber(user): ActiveSubscriber,
+    WithConnection(ActiveSubscriber(user), mut connection): WithConnection<ActiveSubscriber>,
     ValidJson(request): ValidJson<StartAttemptRequest>,
 ) -> ApiResult<Json<Attempt>> {
-    let mut connection = state.pool.acquire().await?;
     sqlx::query!(
         "DELETE FROM attempts
          WHERE user_id = $1 AND quiz_id = $2 AND finished_at IS NULL AND last_activity_at <= $3",

@@ -1,6 +1,6 @@
 //! The peer chart, derived from at most 101 `score_counts` rows.
 
-use axum::{Json, extract::State};
+use axum::Json;
 use num_rational::Rational64;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -9,10 +9,9 @@ use uuid::Uuid;
 use super::scoring::round_percentage;
 use crate::{
     accounts::model::Role,
-    auth::access::ApprovedUser,
+    auth::access::{ApprovedUser, WithConnection},
     error::{ApiError, ApiResult},
     http::extract::Path,
-    state::AppState,
 };
 
 /// Below this many learners, peer figures could identify an individual and are withheld.
@@ -52,8 +51,7 @@ struct ScoreCount {
     responses((status = OK, body = QuizStatistics))
 )]
 pub async fn get_quiz_statistics(
-    State(state): State<AppState>,
-    ApprovedUser(user): ApprovedUser,
+    WithConnection(ApprovedUser(user), mut connection): WithConnection<ApprovedUser>,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<QuizStatistics>> {
     // One statement, so that the best score and the counts come from the same snapshot.
@@ -67,7 +65,7 @@ pub async fn get_quiz_statistics(
         id,
         user.id,
     )
-    .fetch_all(&state.pool)
+    .fetch_all(&mut *connection)
     .await?;
 
     let best_score = rows.first().ok_or_else(|| ApiError::not_found("quiz_id", id))?.best_score;

@@ -5,6 +5,7 @@ use axum::{
     http::{header::AUTHORIZATION, request::Parts},
 };
 use serde::Serialize;
+use sqlx::{PgExecutor, Postgres, pool::PoolConnection};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -39,7 +40,7 @@ pub struct AuthenticatedUser {
 
 impl AuthenticatedUser {
     /// Reads the account's current role, verification and subscription.
-    pub async fn from_session(state: &AppState, session_id: Uuid) -> ApiResult<Self> {
+    pub async fn from_session(executor: impl PgExecutor<'_>, session_id: Uuid) -> ApiResult<Self> {
         let user = sqlx::query!(
             r#"SELECT users.id, users.role AS "role: Role",
                       users.verification AS "verification: VerificationStatus",
@@ -49,7 +50,7 @@ impl AuthenticatedUser {
                WHERE sessions.id = $1"#,
             session_id,
         )
-        .fetch_optional(&state.pool)
+        .fetch_optional(executor)
         .await?
         .ok_or_else(|| ApiError::new(ErrorCode::Unauthenticated, "session is revoked"))?;
 
@@ -86,17 +87,38 @@ impl AuthenticatedUser {
     }
 }
 
+fn read_session_id(parts: &Parts, state: &AppState) -> ApiResult<Uuid> {
+    let token = parts
+        .headers
+        .get(AUTHORIZATION)
+        .and_then(|value| value.to_str().ok()?.strip_prefix("Bearer "))
+        .ok_or_else(|| ApiError::new(ErrorCode::Unauthenticated, "bearer token is missing"))?;
+    Ok(state.token_keys.verify_token(token, TokenKind::Access)?.session_id)
+}
+
 impl FromRequestParts<AppState> for AuthenticatedUser {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let token = parts
-            .headers
-            .get(AUTHORIZATION)
-            .and_then(|value| value.to_str().ok()?.strip_prefix("Bearer "))
-            .ok_or_else(|| ApiError::new(ErrorCode::Unauthenticated, "bearer token is missing"))?;
-        let claims = state.token_keys.verify_token(token, TokenKind::Access)?;
-        Self::from_session(state, claims.session_id).await
+        Self::from_session(&state.pool, read_session_id(parts, state)?).await
+    }
+}
+
+/// Applies `Gate` and hands its database connection to the handler. The quiz routes use it because
+/// each release of a connection costs a round trip.
+pub struct WithConnection<Gate>(pub Gate, pub PoolConnection<Postgres>);
+
+impl<Gate> FromRequestParts<AppState> for WithConnection<Gate>
+where
+    Gate: TryFrom<AuthenticatedUser, Error = ApiError>,
+{
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let session_id = read_session_id(parts, state)?;
+        let mut connection = state.pool.acquire().await?;
+        let user = AuthenticatedUser::from_session(&mut *connection, session_id).await?;
+        Ok(Self(user.try_into()?, connection))
     }
 }
 
@@ -106,13 +128,20 @@ macro_rules! define_gate {
         $(#[$attribute])*
         pub struct $name(pub AuthenticatedUser);
 
+        impl TryFrom<AuthenticatedUser> for $name {
+            type Error = ApiError;
+
+            fn try_from(user: AuthenticatedUser) -> ApiResult<Self> {
+                user.$check($required)?;
+                Ok(Self(user))
+            }
+        }
+
         impl FromRequestParts<AppState> for $name {
             type Rejection = ApiError;
 
             async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-                let user = AuthenticatedUser::from_request_parts(parts, state).await?;
-                user.$check($required)?;
-                Ok(Self(user))
+                AuthenticatedUser::from_request_parts(parts, state).await?.try_into()
             }
         }
     };
