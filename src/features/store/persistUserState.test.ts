@@ -1,3 +1,4 @@
+import { deviceStorage } from '../../shared/storage/deviceStorage';
 import { UserStorage } from '../../shared/storage/UserStorage';
 import { draftChanged } from '../drafts/draftsSlice';
 import { userChanged } from '../session/sessionSlice';
@@ -43,4 +44,16 @@ it('gives a second user none of the first user’s drafts', async () => {
   await signIn(store, 'second');
 
   expect(store.getState().drafts).toEqual({});
+});
+
+it('restores a draft although the first read fails', async () => {
+  await createStoreWithDraft();
+  const restartedStore = createAppStore();
+  const error = new Error('database is locked');
+  jest.spyOn(deviceStorage, 'getItem').mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+  jest.useFakeTimers();
+
+  await Promise.all([signIn(restartedStore, 'first'), jest.advanceTimersByTimeAsync(2000)]);
+
+  expect(restartedStore.getState().drafts).toEqual({ reply: 'Unsent' });
 });

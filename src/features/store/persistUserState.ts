@@ -7,6 +7,8 @@ import { answerQueueRestored } from '../attempts/answerQueueSlice';
 import { draftsRestored } from '../drafts/draftsSlice';
 import type { AppStore, RootState } from './store';
 
+const READ_RETRY_DELAY_MS = 2000;
+
 /** Restores the signed-in user's answer queue and drafts, then saves them until the user changes. */
 export async function persistUserState(store: AppStore, storage: UserStorage): Promise<void> {
   await Promise.all([
@@ -22,7 +24,7 @@ async function persistSlice<Name extends keyof RootState>(
   createRestoreAction: (value: RootState[Name]) => UnknownAction,
 ): Promise<void> {
   const { session } = store.getState();
-  const storedValue = await storage.readValue<RootState[Name]>(name).catch(reportStorageFailure);
+  const storedValue = await readWithRetry<RootState[Name]>(storage, name);
   if (storedValue && store.getState().session === session) {
     store.dispatch(createRestoreAction(storedValue));
   }
@@ -40,6 +42,21 @@ async function persistSlice<Name extends keyof RootState>(
   });
 }
 
-function reportStorageFailure(): undefined {
+/** Continuing with an empty slice after a failed read would overwrite unsent answers and drafts. */
+async function readWithRetry<Value>(storage: UserStorage, key: string): Promise<Value | undefined> {
+  try {
+    return await storage.readValue<Value>(key);
+  } catch (error) {
+    reportStorageFailure();
+    // No retry can repair malformed JSON.
+    if (error instanceof SyntaxError) {
+      return undefined;
+    }
+    await new Promise<void>((resolve) => setTimeout(resolve, READ_RETRY_DELAY_MS));
+    return readWithRetry(storage, key);
+  }
+}
+
+function reportStorageFailure(): void {
   showToast(i18n.t('common.storageFailed'), 'danger');
 }
