@@ -22,8 +22,8 @@ import { useAppStore } from '../store/hooks';
 import {
   buildDraftQueryKey,
   cacheThemeDraft,
-  CALENDAR_QUERY_KEY,
   DRAFT_MUTATION_SCOPE,
+  EDITOR_WEEKS_QUERY_KEY,
 } from './editorQueries';
 import { deleteThemeEdits } from './localEdits';
 import { publishDraft } from './publishDraft';
@@ -61,7 +61,7 @@ export function useCreateThemeMutation(): DraftMutation<ThemeDetails> {
     mutationFn: (details) => createTheme(details),
     onSuccess: (draft) => cacheThemeDraft(queryClient, draft),
     onError: () => {
-      queryClient.invalidateQueries({ queryKey: CALENDAR_QUERY_KEY });
+      queryClient.invalidateQueries({ queryKey: EDITOR_WEEKS_QUERY_KEY });
     },
   });
 }
@@ -112,7 +112,7 @@ export function useDeleteThemeMutation(themeId: string): UseMutationResult<void,
       }),
     onSuccess: () => {
       deleteThemeEdits(store, themeId);
-      return queryClient.invalidateQueries({ queryKey: CALENDAR_QUERY_KEY });
+      return queryClient.invalidateQueries({ queryKey: EDITOR_WEEKS_QUERY_KEY });
     },
   });
 }

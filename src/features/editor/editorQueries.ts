@@ -25,7 +25,7 @@ import { createPagedQueryOptions } from '../../shared/api/queries';
 const DRAFT_PERSIST_DAYS = 14;
 
 /** Prefix of every query that lists themes or weeks. */
-export const CALENDAR_QUERY_KEY = ['editor', 'calendar'];
+export const EDITOR_WEEKS_QUERY_KEY = ['editor', 'calendar'];
 
 /** Mutations in this scope run one at a time, so an older draft never replaces a newer one. */
 export const DRAFT_MUTATION_SCOPE = { id: 'themeDraft' };
@@ -36,19 +36,22 @@ export function buildDraftQueryKey(themeId: string): QueryKey {
 
 export function useEditorThemesQuery(): UseInfiniteQueryResult<EditorTheme[]> {
   return useInfiniteQuery(
-    createPagedQueryOptions([...CALENDAR_QUERY_KEY, 'themes'], (cursor) =>
+    createPagedQueryOptions([...EDITOR_WEEKS_QUERY_KEY, 'themes'], (cursor) =>
       listEditorThemes({ cursor }),
     ),
   );
 }
 
 export function useNextWeekQuery(): UseQueryResult<CalendarWeek> {
-  return useQuery({ queryKey: [...CALENDAR_QUERY_KEY, 'nextWeek'], queryFn: () => getNextWeek() });
+  return useQuery({
+    queryKey: [...EDITOR_WEEKS_QUERY_KEY, 'nextWeek'],
+    queryFn: () => getNextWeek(),
+  });
 }
 
 export function useWeeksQuery(month: string): UseQueryResult<CalendarWeek[]> {
   return useQuery({
-    queryKey: [...CALENDAR_QUERY_KEY, 'weeks', month],
+    queryKey: [...EDITOR_WEEKS_QUERY_KEY, 'weeks', month],
     queryFn: () => listWeeks({ month }),
   });
 }
@@ -77,6 +80,6 @@ export async function cacheThemeDraft(queryClient: QueryClient, draft: ThemeDraf
   const cachedDraft = queryClient.setQueryData<ThemeDraft>(queryKey, draft);
   // Structural sharing keeps the identity of an unchanged `theme`.
   if (cachedDraft?.theme !== previousDraft?.theme) {
-    queryClient.invalidateQueries({ queryKey: CALENDAR_QUERY_KEY });
+    queryClient.invalidateQueries({ queryKey: EDITOR_WEEKS_QUERY_KEY });
   }
 }

@@ -94,7 +94,7 @@ export const SheetTextTab = ({
           role="toolbar"
           aria-label={t('editor.sheet.formatting')}
           keyboardShouldPersistTaps="always"
-          showsHorizontalScrollIndicator={false}
+          persistentScrollbar
           style={styles.toolbar}
         >
           {FORMAT_BUTTONS.map(({ format, icon }) => (
