@@ -3,13 +3,14 @@ import { getText, pressButton } from './support/actions';
 import {
   answerQuestion,
   answerQuestions,
+  completeQuizThroughApi,
   getOption,
   getQuizCard,
   openQuiz,
   pickOptions,
 } from './support/quiz';
 import { expect, test } from './support/test';
-import { CURRENT_THEME, SEED_THEMES } from './support/themes';
+import { createTheme, CURRENT_THEME } from './support/themes';
 
 const QUESTIONS = CURRENT_THEME.synthesis;
 
@@ -47,8 +48,10 @@ test(
   'the fourth learner sees a notice instead of the histogram',
   { tag: '@acceptance-08' },
   async ({ page }) => {
-    // The seed gives the oldest theme three learners.
-    const theme = SEED_THEMES.at(-1);
+    const theme = await createTheme(page);
+    for (const correctCount of [0, 1, 2]) {
+      await completeQuizThroughApi(await createAccount(page), theme, correctCount);
+    }
     await launchWithAccount(page);
     await openQuiz(page, theme);
     const statisticsResponse = page.waitForResponse('**/stats', { timeout: 0 });
