@@ -47,7 +47,7 @@ pub async fn submit_answer(
     let question_id = request.question_id;
     let questions = load_quiz_questions(&mut connection, question_id).await?;
     let Some(question) = questions.iter().find(|question| question.id == question_id) else {
-        return Err(explain_refusal(&mut connection, user.id, id, question_id).await);
+        return Err(build_answer_error(&mut connection, user.id, id, question_id).await);
     };
     let option_ids = normalize_selection(question, &request.option_ids)?;
 
@@ -75,7 +75,7 @@ pub async fn submit_answer(
     .fetch_optional(&mut *connection)
     .await?;
     let Some(attempt) = attempt else {
-        return Err(explain_refusal(&mut connection, user.id, id, question_id).await);
+        return Err(build_answer_error(&mut connection, user.id, id, question_id).await);
     };
 
     AnswerLog::new(questions, &attempt.answered_question_ids, &attempt.selected_option_ids)
@@ -88,7 +88,7 @@ pub async fn submit_answer(
         })
 }
 
-async fn explain_refusal(
+async fn build_answer_error(
     connection: &mut PgConnection,
     user_id: Uuid,
     attempt_id: Uuid,

@@ -104,7 +104,7 @@ impl FromRequestParts<AppState> for AuthenticatedUser {
     }
 }
 
-/// Applies `Gate` and hands its database connection to the handler. The quiz routes use it because
+/// Applies `Gate` and passes its database connection to the handler. The quiz routes use it because
 /// each release of a connection costs a round trip.
 pub struct WithConnection<Gate>(pub Gate, pub PoolConnection<Postgres>);
 
