@@ -5,6 +5,7 @@ pub mod schedule;
 pub mod worker;
 
 use serde::{Deserialize, Serialize};
+use uuid::Uuid;
 
 use crate::{
     accounts, attempts, auth, mail::Mail, messages, notifications, rate_limit, state::AppState,
@@ -19,6 +20,7 @@ pub enum Job {
     SendMail(Mail),
     SendEmailCode(accounts::SendEmailCode),
     DeleteProof(verification::DeleteProof),
+    DeleteUncommittedProof(Uuid),
     AcknowledgePurchase(subscriptions::AcknowledgePurchase),
     NotifyLearners(notifications::NotifyLearners),
     NotifyUnreadReply(messages::NotifyUnreadReply),
@@ -37,6 +39,9 @@ impl Job {
             Self::SendMail(mail) => state.services.mail_transport.send_mail(mail).await?,
             Self::SendEmailCode(job) => job.run(state).await?,
             Self::DeleteProof(job) => job.run(state).await?,
+            Self::DeleteUncommittedProof(submission_id) => {
+                verification::storage::delete_uncommitted_proof(state, *submission_id).await?;
+            }
             Self::AcknowledgePurchase(job) => job.run(state).await?,
             Self::NotifyLearners(job) => job.run(state).await?,
             Self::NotifyUnreadReply(job) => job.run(state).await?,

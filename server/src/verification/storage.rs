@@ -101,3 +101,14 @@ impl DeleteProof {
         })
     }
 }
+
+/// Deletes an image whose submission was never committed, and which account deletion cannot find.
+pub async fn delete_uncommitted_proof(state: &AppState, submission_id: Uuid) -> anyhow::Result<()> {
+    let submission = sqlx::query!("SELECT id FROM proof_submissions WHERE id = $1", submission_id)
+        .fetch_optional(&state.pool)
+        .await?;
+    if submission.is_none() {
+        DeleteProof { submission_id }.run(state).await?;
+    }
+    Ok(())
+}

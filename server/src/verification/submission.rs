@@ -19,6 +19,7 @@ use crate::{
     },
     auth::access::AuthenticatedUser,
     error::{ApiError, ApiResult, ErrorCode},
+    jobs::{Job, queue::enqueue_delayed_job},
     rate_limit::{RateLimit, consume_quotas},
     state::AppState,
 };
@@ -26,6 +27,8 @@ use crate::{
 /// Bounds the image decoding that one account can cause.
 const UPLOADS_PER_USER: RateLimit =
     RateLimit { name: "proof_upload", max_count: 20, window: Duration::from_hours(1) };
+/// Far longer than a submission's transaction lasts.
+const CLEANUP_DELAY: Duration = Duration::from_hours(1);
 
 pub struct NewSubmission {
     pub id: Uuid,
@@ -63,6 +66,10 @@ pub async fn submit_proof(
 
 async fn commit_submission(state: AppState, submission: NewSubmission) -> ApiResult<()> {
     let directory = &state.config.proof_directory;
+    // Committed first, so that the file is deleted even if this process dies before the commit.
+    let cleanup_job = Job::DeleteUncommittedProof(submission.id);
+    enqueue_delayed_job(&mut *state.pool.acquire().await?, cleanup_job, CLEANUP_DELAY).await?;
+
     let mut transaction = state.pool.begin().await?;
     if let Err(error) = store_submission(&mut transaction, directory, &submission).await {
         if let Err(error) = delete_proof(directory, submission.id).await {
@@ -70,10 +77,8 @@ async fn commit_submission(state: AppState, submission: NewSubmission) -> ApiRes
         }
         return Err(error);
     }
-    // A commit whose connection is lost may still have succeeded, so its file must stay.
-    Ok(transaction.commit().await.inspect_err(|error| {
-        tracing::warn!(%error, %submission.id, "proof file may have no submission row");
-    })?)
+    // A commit whose connection is lost may still have succeeded, so the job decides on its file.
+    Ok(transaction.commit().await?)
 }
 
 pub async fn store_submission(

@@ -80,6 +80,30 @@ async fn replaced_file_is_deleted(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn file_of_a_failed_commit_is_deleted(pool: PgPool) {
+    let (server, applicant) = set_up_applicant(pool).await;
+    let fail_at_commit =
+        "CREATE CONSTRAINT TRIGGER fail_at_commit AFTER INSERT ON proof_submissions
+                          INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION reject_change()";
+    server.execute_sql(fail_at_commit).await;
+    submit_proof(&applicant, build_jpeg()).await.assert_error(500, "internal");
+    let count_before_cleanup = list_proof_files(&server).len();
+
+    server.run_delayed_jobs().await;
+
+    assert_eq!((count_before_cleanup, list_proof_files(&server).len()), (1, 0));
+}
+
+#[sqlx::test(migrations = false)]
+async fn file_of_a_committed_submission_survives_the_cleanup_job(pool: PgPool) {
+    let (server, _submission) = set_up_submission(pool).await;
+
+    server.run_delayed_jobs().await;
+
+    assert_eq!(list_proof_files(&server).len(), 1);
+}
+
+#[sqlx::test(migrations = false)]
 async fn concurrent_submissions_store_one_file(pool: PgPool) {
     let (server, applicant) = set_up_applicant(pool).await;
 
