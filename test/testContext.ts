@@ -15,10 +15,13 @@ export const TEST_TOKENS = {
 
 export function createFakeTokenStorage(initialTokens = null) {
   let storedTokens = initialTokens;
+  let pendingRevocations = [];
   return {
     loadTokens: async () => storedTokens,
     saveTokens: async (tokens) => (storedTokens = tokens),
     clearTokens: async () => (storedTokens = null),
+    loadPendingRevocations: async () => pendingRevocations,
+    savePendingRevocations: async (refreshTokens) => (pendingRevocations = refreshTokens),
   };
 }
 

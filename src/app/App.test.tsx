@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../test/apiMock';
 import {
@@ -9,7 +10,7 @@ import {
   pressText,
 } from '../../test/appScenarios';
 import { recordRenders } from '../../test/recordRenders';
-import { advanceTime, renderApp, selectTab } from '../../test/renderApp';
+import { advanceTime, renderApp, selectTab, settleApp } from '../../test/renderApp';
 import { scrollListToEnd } from '../../test/scrollList';
 
 const TABS = ['Quizzes', 'Sheets', 'Progress', 'Discussions', 'Account'];
@@ -77,6 +78,21 @@ describe('requests in a quiz', () => {
   it('sends no request while idle', async () => {
     expect(await recordRequests(() => advanceTime(IDLE_DURATION_MS))).toEqual([]);
   });
+});
+
+it('sends the logout of an offline sign-out on reconnection', async () => {
+  mockAppApi();
+  await renderApp();
+  await selectTab('Account');
+  act(() => onlineManager.setOnline(false));
+  await pressText('Sign out');
+
+  const requests = await recordRequests(async () => {
+    act(() => onlineManager.setOnline(true));
+    await settleApp();
+  });
+
+  expect(requests).toEqual(['post /auth/logout']);
 });
 
 it.each(TABS.slice(0, -1))('shows no skeleton while %s refetches on return', async (tab) => {

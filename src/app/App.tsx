@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { Session, SessionContext } from '../features/session/Session';
 import { createAppStore } from '../features/store/store';
 import { configureApiClient } from '../shared/api/client';
+import { useSyncTriggers } from '../shared/hooks/useSyncTriggers';
 import {
   type AppConfig,
   AppConfigContext,
@@ -27,6 +28,7 @@ export const App = ({ config, services }: AppProps): ReactElement => {
     session.restoreSession();
     return observeDeviceState(config.apiUrl);
   }, [config.apiUrl, session]);
+  useSyncTriggers(useCallback(() => session.sendPendingLogouts(), [session]));
 
   return (
     <AppConfigContext value={config}>

@@ -1,6 +1,7 @@
 import { apiMock, buildErrorBody } from '../../../test/apiMock';
 import { createTestContext, TEST_TOKENS } from '../../../test/testContext';
 import { getAccount } from '../../shared/api/generated/accounts';
+import { Session } from './Session';
 
 const NEW_TOKENS = { ...TEST_TOKENS, accessToken: 'new-access', refreshToken: 'new-refresh' };
 
@@ -83,4 +84,104 @@ it('discards tokens that arrive after a sign-out', async () => {
   await expect(getAccount()).rejects.toThrow();
 
   expect(session.getTokens()).toBeNull();
+});
+
+describe('revocation', () => {
+  const waitForRequests = () => new Promise((resolve) => setImmediate(resolve));
+
+  const listLogoutTokens = () =>
+    apiMock.history.post
+      .filter(({ url }) => url === '/auth/logout')
+      .map(({ data }) => JSON.parse(data).refreshToken);
+
+  async function signOutOffline() {
+    const context = await createTestContext();
+    await context.session.endSession();
+    await waitForRequests();
+    apiMock.resetHistory();
+    return context;
+  }
+
+  async function restartSession({ services, store }) {
+    const session = new Session(services.tokenStorage, store.dispatch);
+    await session.restoreSession();
+    await waitForRequests();
+    return session;
+  }
+
+  it('is sent at the next start after an offline sign-out', async () => {
+    const context = await signOutOffline();
+
+    await restartSession(context);
+
+    expect(listLogoutTokens()).toEqual(['refresh']);
+  });
+
+  it('is sent at the next sign-in, for the old session only', async () => {
+    const { session } = await signOutOffline();
+
+    await session.startSession(NEW_TOKENS);
+    await waitForRequests();
+
+    expect(listLogoutTokens()).toEqual(['refresh']);
+  });
+
+  it('stays pending for each of two sign-outs', async () => {
+    const { session, services } = await signOutOffline();
+    await session.startSession(NEW_TOKENS);
+
+    await session.endSession();
+
+    expect(await services.tokenStorage.loadPendingRevocations()).toEqual([
+      'refresh',
+      'new-refresh',
+    ]);
+  });
+
+  it.each([
+    ['accepts', 204, undefined],
+    ['refuses', 401, buildErrorBody('unauthenticated')],
+  ])('is dropped once the server %s it', async (_name, status, body) => {
+    const context = await signOutOffline();
+    apiMock.onPost('/auth/logout').reply(status, body);
+
+    await restartSession(context);
+
+    expect(await context.services.tokenStorage.loadPendingRevocations()).toEqual([]);
+  });
+
+  it.each([
+    ['a server error', 500, buildErrorBody('internal')],
+    ['a rate limit', 429, buildErrorBody('rate_limited')],
+    ['a captive portal’s 401', 401, '<html>'],
+  ])('stays pending after %s', async (_name, status, body) => {
+    const context = await signOutOffline();
+    apiMock.onPost('/auth/logout').reply(status, body);
+
+    await restartSession(context);
+
+    expect(await context.services.tokenStorage.loadPendingRevocations()).toEqual(['refresh']);
+  });
+
+  it('is sent although it cannot be stored', async () => {
+    const { session, services } = await createTestContext();
+    jest
+      .spyOn(services.tokenStorage, 'savePendingRevocations')
+      .mockRejectedValue(new Error('keychain is locked'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+    await session.endSession();
+    await waitForRequests();
+
+    expect(listLogoutTokens()).toEqual(['refresh']);
+  });
+
+  it('keeps the user signed out if the app stopped before clearing the tokens', async () => {
+    const context = await createTestContext();
+    await context.services.tokenStorage.savePendingRevocations(['refresh']);
+
+    const session = await restartSession(context);
+
+    expect(session.getTokens()).toBeNull();
+  });
 });

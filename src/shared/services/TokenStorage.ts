@@ -4,4 +4,7 @@ export type TokenStorage = {
   loadTokens: () => Promise<SessionTokens | null>;
   saveTokens: (tokens: SessionTokens) => Promise<void>;
   clearTokens: () => Promise<void>;
+  /** Refresh tokens of signed-out sessions that the server has yet to revoke. */
+  loadPendingRevocations: () => Promise<string[]>;
+  savePendingRevocations: (refreshTokens: string[]) => Promise<void>;
 };
