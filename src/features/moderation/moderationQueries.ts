@@ -3,6 +3,7 @@ import {
   type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useIsMutating,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -25,11 +26,13 @@ import {
   suspendPosting,
 } from '../../shared/api/generated/moderation';
 import { createPagedQueryOptions } from '../../shared/api/queries';
+import { DOUBLE_TAP_WINDOW_MS } from '../../shared/hooks/useDoubleTapGuard';
 import { i18n } from '../../shared/i18n';
 import { showErrorToast, showToast } from '../../shared/ui/toast';
 import { getMemberName } from '../discussions/post';
 
 const MODERATION_KEY = ['moderation'];
+const DECISION_MUTATION_KEY = [...MODERATION_KEY, 'decision'];
 
 /** Resolves once the visible lists have refetched, so a button stays busy until its row changes. */
 function refreshModeration(queryClient: QueryClient): Promise<void> {
@@ -60,12 +63,22 @@ export function useReportDecisionMutation(
 ): UseMutationResult<void, Error, ReportState> {
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: DECISION_MUTATION_KEY,
     mutationFn: (state) => decideReport(postId, { state }),
     onSuccess: (_response, state) => showToast(i18n.t(`moderation.decided.${state}`)),
     onError: showErrorToast,
-    // A refusal means that the post was deleted or that another trainer decided first.
-    onSettled: () => refreshModeration(queryClient),
+    onSettled: async () => {
+      // A refusal means that the post was deleted or that another trainer decided first.
+      await refreshModeration(queryClient);
+      // Another report has moved to the tapped position, so the decision stays pending.
+      await new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_TAP_WINDOW_MS));
+    },
   });
+}
+
+/** True from a decision on any report until the double-tap window after the list's refetch. */
+export function useIsAnyDecisionPending(): boolean {
+  return useIsMutating({ mutationKey: DECISION_MUTATION_KEY }) > 0;
 }
 
 export function useSuspendedMembersQuery(): UseInfiniteQueryResult<Member[]> {

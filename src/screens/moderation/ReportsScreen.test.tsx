@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, buildErrorBody, buildPage } from '../../../test/apiMock';
 import { buildMember, buildReportedPost } from '../../../test/discussionFixtures';
@@ -47,6 +47,39 @@ it('refreshes the list when another trainer has decided first', async () => {
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   expect(screen.getByText(/changed in the meantime/)).toBeOnTheScreen();
+});
+
+describe('the report that replaces a decided one', () => {
+  beforeEach(async () => {
+    const nextPost = buildReportedPost({
+      id: 'reply-2',
+      reportedTexts: [{ title: null, body: 'Skip the dose.' }],
+      isAuthorSuspended: true,
+    });
+    apiMock.onGet('/staff/reports').replyOnce(200, buildPage([buildReportedPost(), nextPost]));
+    apiMock.onGet('/staff/reports').reply(200, buildPage([nextPost]));
+    apiMock.onPut().reply(204);
+    await renderScreen(ReportsScreen);
+    const [firstHideButton] = await screen.findAllByRole('button', { name: 'Hide' });
+    fireEvent.press(firstHideButton);
+    await waitFor(() => expect(screen.queryByText('Double the dose.')).toBeNull());
+  });
+
+  it.each(['Hide', 'Dismiss', 'Restore posting'])('ignores a second tap on %s', async (name) => {
+    await pressButton(name);
+
+    expect([...apiMock.history.put, ...apiMock.history.delete]).toMatchObject([
+      { url: '/staff/reports/reply-1' },
+    ]);
+  });
+
+  it('accepts a decision after the double-tap window', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    await pressButton('Hide');
+
+    expect(apiMock.history.put.at(-1).url).toBe('/staff/reports/reply-2');
+  });
 });
 
 it('suspends the author after a confirmation', async () => {

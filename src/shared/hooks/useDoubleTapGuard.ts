@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_WINDOW_MS = 450;
+export const DOUBLE_TAP_WINDOW_MS = 450;
 
 /** True just after mount. Disables a button that appears where the user has just tapped. */
 export function useDoubleTapGuard(): boolean {

@@ -3,7 +3,10 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReportDecisionMutation } from '../../features/moderation/moderationQueries';
+import {
+  useIsAnyDecisionPending,
+  useReportDecisionMutation,
+} from '../../features/moderation/moderationQueries';
 import type { ReportedPost, ReportState } from '../../shared/api/generated/api.schemas';
 import { Button, type ButtonProps } from '../../shared/ui/Button';
 import { EqualColumns } from '../../shared/ui/EqualColumns';
@@ -12,12 +15,16 @@ export const DecisionButtons = ({ post }: { post: ReportedPost }): ReactElement 
   const { t } = useTranslation();
   const decisionMutation = useReportDecisionMutation(post.id);
   const { isPending, variables: pendingState } = decisionMutation;
+  const isAnyDecisionPending = useIsAnyDecisionPending();
 
-  const getDecisionProps = (state: ReportState): Omit<ButtonProps, 'label'> => ({
-    isLoading: isPending && pendingState === state,
-    isDisabled: isPending && pendingState !== state,
-    onPress: () => decisionMutation.mutate(state),
-  });
+  const getDecisionProps = (state: ReportState): Omit<ButtonProps, 'label'> => {
+    const isLoading = isPending && pendingState === state;
+    return {
+      isLoading,
+      isDisabled: isAnyDecisionPending && !isLoading,
+      onPress: () => decisionMutation.mutate(state),
+    };
+  };
 
   if (post.state !== 'open') {
     return (

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getMemberName } from '../../features/discussions/post';
 import {
+  useIsAnyDecisionPending,
   useRestoreMutation,
   useSuspendMutation,
 } from '../../features/moderation/moderationQueries';
@@ -19,6 +20,7 @@ export const SuspensionButton = ({ author, isSuspended }: SuspensionButtonProps)
   const { t } = useTranslation();
   const suspendMutation = useSuspendMutation();
   const restoreMutation = useRestoreMutation();
+  const isAnyDecisionPending = useIsAnyDecisionPending();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const closeDialog = (): void => {
@@ -32,7 +34,7 @@ export const SuspensionButton = ({ author, isSuspended }: SuspensionButtonProps)
         <TextButton
           icon={UserCheck}
           label={t('moderation.suspension.restoreAuthor')}
-          isDisabled={restoreMutation.isPending}
+          isDisabled={restoreMutation.isPending || isAnyDecisionPending}
           onPress={() => restoreMutation.mutate(author)}
         />
       ) : (
@@ -40,6 +42,7 @@ export const SuspensionButton = ({ author, isSuspended }: SuspensionButtonProps)
           icon={UserX}
           color="dangerText"
           label={t('moderation.suspension.suspendAuthor')}
+          isDisabled={isAnyDecisionPending}
           onPress={() => setIsConfirming(true)}
         />
       )}
