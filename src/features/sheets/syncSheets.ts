@@ -4,6 +4,7 @@ import { hasErrorCode } from '../../shared/api/ApiError';
 import type { Sheet, SheetSummary } from '../../shared/api/generated/api.schemas';
 import { getSheet, listOfflineSheets } from '../../shared/api/generated/sheets';
 import type { UserStorage } from '../../shared/storage/UserStorage';
+import type { ListedTheme } from '../themes/themeCache';
 import { deleteSavedSheet, listSavedThemeIds, readSavedSheet, saveSheet } from './savedSheets';
 
 /** Returns null if the theme was withdrawn. */
@@ -13,9 +14,25 @@ export function downloadSheet(themeId: string, signal?: AbortSignal): Promise<Sh
   );
 }
 
+/**
+ * Whether the offline list `summaries` proves that `theme` was withdrawn. It holds the newest themes
+ * and the bookmarked ones, so it omits no visible theme that is newer than an unbookmarked entry.
+ */
+export function isThemeWithdrawn(theme: ListedTheme, summaries: SheetSummary[]): boolean {
+  return (
+    summaries.every(({ themeId }) => themeId !== theme.id) &&
+    summaries.some(({ bookmarked, weekStart }) => !bookmarked && weekStart < theme.weekStart)
+  );
+}
+
 /** Makes the sheets in `storage` match the server's offline list. */
-export async function syncSheets(storage: UserStorage, signal?: AbortSignal): Promise<void> {
+export async function syncSheets(
+  storage: UserStorage,
+  signal?: AbortSignal,
+  onListLoaded?: (summaries: SheetSummary[]) => void,
+): Promise<void> {
   const summaries = await listOfflineSheets({ signal });
+  onListLoaded?.(summaries);
 
   // Deletions come first, so that a failed download cannot leave a withdrawn sheet readable.
   const listedIds = new Set(summaries.map(({ themeId }) => themeId));

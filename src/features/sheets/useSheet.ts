@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Sheet } from '../../shared/api/generated/api.schemas';
 import type { Refetch } from '../../shared/ui/useRefreshControl';
 import { useUserStorage } from '../session/userStorageContext';
-import { THEMES_QUERY_KEY } from '../themes/themeQueries';
+import { removeWithdrawnThemes } from '../themes/themeCache';
 import { deleteSavedSheet, readSavedSheet, saveSheet } from './savedSheets';
 import { buildSheetQueryKey } from './sheetKeys';
 import { downloadSheet } from './syncSheets';
@@ -27,7 +27,7 @@ export function useSheet(themeId: string): SheetState {
     const sheet = await downloadSheet(themeId);
     if (!sheet) {
       await updateSavedSheets(queryClient, () => deleteSavedSheet(storage, themeId));
-      queryClient.invalidateQueries({ queryKey: THEMES_QUERY_KEY });
+      removeWithdrawnThemes(queryClient, ({ id }) => id === themeId);
       return null;
     }
     const savedSheet = await readSavedSheet(storage, themeId);

@@ -4,9 +4,10 @@ import { i18n } from '../../shared/i18n';
 import { showToast } from '../../shared/ui/toast';
 import { pruneFinishedAttempts } from '../attempts/attemptQueries';
 import { useUserStorage } from '../session/userStorageContext';
+import { removeWithdrawnThemes } from '../themes/themeCache';
 import { listSavedThemeIds } from './savedSheets';
 import { SAVED_SHEETS_QUERY_KEY, SHEET_SYNC_QUERY_KEY, SHEETS_QUERY_KEY } from './sheetKeys';
-import { syncSheets } from './syncSheets';
+import { isThemeWithdrawn, syncSheets } from './syncSheets';
 
 const RETRY_INTERVAL_MS = 60_000;
 
@@ -21,9 +22,9 @@ export function useSheetSync(): void {
   useQuery({
     queryKey: SHEET_SYNC_QUERY_KEY,
     queryFn: async ({ signal }) => {
-      await syncSheets(storage, signal).finally(() =>
-        queryClient.invalidateQueries({ queryKey: SAVED_SHEETS_QUERY_KEY }),
-      );
+      await syncSheets(storage, signal, (summaries) =>
+        removeWithdrawnThemes(queryClient, (theme) => isThemeWithdrawn(theme, summaries)),
+      ).finally(() => queryClient.invalidateQueries({ queryKey: SAVED_SHEETS_QUERY_KEY }));
       // A withdrawn theme's explanations leave the phone with its sheet.
       pruneFinishedAttempts(queryClient, await listSavedThemeIds(storage));
       return null;
