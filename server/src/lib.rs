@@ -18,6 +18,8 @@ pub mod mail;
 pub mod messages;
 pub mod notifications;
 pub mod progress;
+#[cfg(test)]
+mod property_testing;
 pub mod rate_limit;
 pub mod realtime;
 pub mod repetition;

@@ -54,10 +54,10 @@ pub fn round_percentage(share: Rational64) -> i32 {
 
 #[cfg(test)]
 mod tests {
-    use proptest::{collection::vec, prelude::*, test_runner::RngSeed};
+    use proptest::{collection::vec, prelude::*};
 
     use super::*;
-    use crate::content::questions::QuestionOption;
+    use crate::{content::questions::QuestionOption, property_testing::create_seeded_config};
 
     /// A question with `correct_count` correct options followed by five wrong ones.
     fn build_question(correct_count: usize, points: i32) -> Question {
@@ -139,11 +139,7 @@ mod tests {
     }
 
     proptest! {
-        #![proptest_config(ProptestConfig {
-            rng_seed: RngSeed::Fixed(1),
-            failure_persistence: None,
-            ..ProptestConfig::with_cases(64)
-        })]
+        #![proptest_config(create_seeded_config())]
 
         #[test]
         fn score_is_between_0_and_100(quiz in generate_quiz()) {

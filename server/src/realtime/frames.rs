@@ -96,9 +96,10 @@ pub fn encode_event(name: &str, payload: impl Serialize) -> String {
 
 #[cfg(test)]
 mod tests {
-    use proptest::{prelude::*, test_runner::RngSeed};
+    use proptest::prelude::*;
 
     use super::*;
+    use crate::property_testing::create_seeded_config;
 
     #[test]
     fn connect_without_auth_has_an_empty_token() {
@@ -127,11 +128,7 @@ mod tests {
     }
 
     proptest! {
-        #![proptest_config(ProptestConfig {
-            rng_seed: RngSeed::Fixed(1),
-            failure_persistence: None,
-            ..ProptestConfig::default()
-        })]
+        #![proptest_config(create_seeded_config())]
 
         #[test]
         fn only_known_frame_types_are_accepted(prefix in "[0-6]{0,2}/?", suffix: String) {

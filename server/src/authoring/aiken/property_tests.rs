@@ -1,9 +1,9 @@
 use proptest::collection::vec;
 use proptest::prelude::*;
 use proptest::sample::{Index, select};
-use proptest::test_runner::RngSeed;
 
 use super::{MAX_OPTION_COUNT, ParsedOption, ParsedQuestion, parse_questions};
+use crate::property_testing::create_seeded_config;
 
 const CLINICAL_TEXTS: &[&str] = &[
     "CrCl <30 mL/min",
@@ -142,11 +142,7 @@ fn format_questions(questions: &[ParsedQuestion], format: &TextFormat) -> String
 }
 
 proptest! {
-    #![proptest_config(ProptestConfig {
-        rng_seed: RngSeed::Fixed(1),
-        failure_persistence: None,
-        ..ProptestConfig::default()
-    })]
+    #![proptest_config(create_seeded_config())]
 
     #[test]
     fn round_trips_questions_in_every_format(

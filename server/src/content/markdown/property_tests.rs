@@ -1,8 +1,8 @@
 use proptest::prelude::*;
 use proptest::sample::select;
-use proptest::test_runner::RngSeed;
 
 use super::{ALLOWED_TAGS, render_markdown};
+use crate::property_testing::create_seeded_config;
 
 /// Text that no combination turns into markup of the dialect.
 const LITERAL_TOKENS: &[&str] = &[
@@ -85,11 +85,7 @@ fn extract_visible_text(html: &str) -> String {
 }
 
 proptest! {
-    #![proptest_config(ProptestConfig {
-        rng_seed: RngSeed::Fixed(1),
-        failure_persistence: None,
-        ..ProptestConfig::default()
-    })]
+    #![proptest_config(create_seeded_config())]
 
     #[test]
     fn html_preserves_every_character_of_text_without_markup(
