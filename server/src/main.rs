@@ -57,7 +57,9 @@ struct ServeArguments {
     stores: StoreConfig,
 }
 
-#[tokio::main]
+// Requests mostly wait for PostgreSQL, and more threads only add wake-ups. Password hashing and
+// image decoding run on the blocking pool, which uses every core.
+#[tokio::main(worker_threads = 2)]
 async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(arguments) => start_server(*arguments).await,
