@@ -85,8 +85,10 @@ describe('timeouts', { concurrency: true, timeout: 180_000 }, () => {
 
   test('an exhausted pool gives 503 after 5 s, until a connection is free', async () => {
     const blocked = await startBlockedServer({ DATABASE_POOL_SIZE: '3' });
-    // The LISTEN connection is the third.
-    const blockedRequests = [blocked.getAccount(), blocked.getAccount()];
+    // The LISTEN connection is the third. Simultaneous requests would share one statement.
+    const blockedRequests = [blocked.getAccount()];
+    await blocked.waitForBlockedStatements(1);
+    blockedRequests.push(blocked.getAccount());
     await blocked.waitForBlockedStatements(2);
 
     assert.deepEqual(await assertResolvesWithin(5, checkHealth(blocked.server)), UNAVAILABLE);

@@ -1,5 +1,7 @@
 //! The one error type of the request path and its JSON shape.
 
+use std::sync::Arc;
+
 use axum::{
     Json,
     http::{StatusCode, header::RETRY_AFTER},
@@ -94,10 +96,17 @@ pub enum ApiError {
     Validation(Vec<FieldError>),
     #[error("rate limit exceeded; retry in {retry_after_seconds} s")]
     RateLimited { retry_after_seconds: i32 },
+    /// Shared, because one batched statement fails several requests.
     #[error(transparent)]
-    Database(#[from] sqlx::Error),
+    Database(Arc<sqlx::Error>),
     #[error(transparent)]
     Internal(#[from] anyhow::Error),
+}
+
+impl From<sqlx::Error> for ApiError {
+    fn from(error: sqlx::Error) -> Self {
+        Self::Database(Arc::new(error))
+    }
 }
 
 impl ApiError {
@@ -159,7 +168,7 @@ impl IntoResponse for ApiError {
                 ErrorBody::new(ErrorCode::ServiceUnavailable, "database unavailable")
             }
             // Handlers check the ids they receive, so the row was deleted during the request.
-            Self::Database(sqlx::Error::Database(error)) if error.is_foreign_key_violation() => {
+            Self::Database(error) if is_foreign_key_violation(&error) => {
                 tracing::warn!(error = message, "request refers to a deleted row");
                 ErrorBody::new(ErrorCode::StateConflict, "request refers to a deleted record")
             }
@@ -184,6 +193,10 @@ fn is_database_unavailable(error: &sqlx::Error) -> bool {
             .is_some_and(|code| TRANSIENT_CLASSES.iter().any(|class| code.starts_with(class))),
         _ => false,
     }
+}
+
+fn is_foreign_key_violation(error: &sqlx::Error) -> bool {
+    error.as_database_error().is_some_and(|cause| cause.is_foreign_key_violation())
 }
 
 pub trait ConstraintResult<T> {

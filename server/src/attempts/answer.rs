@@ -1,22 +1,24 @@
-use axum::Json;
+use std::sync::Arc;
+
+use axum::{Json, extract::State};
 use garde::Validate;
 use serde::Deserialize;
-use sqlx::{PgConnection, types::Json as SqlJson};
+use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    annotations::QuestionAnnotation,
     answer_log::{AnswerLog, AttemptAnswer},
-    expiry::calculate_idle_cutoff,
+    answer_store::{AnswerSubmission, StoredAnswers, store_answer_with_lock},
     feedback::normalize_selection,
     record::load_attempt,
 };
 use crate::{
-    auth::access::{ActiveSubscriber, WithConnection},
-    content::questions::load_quiz_questions,
+    auth::access::{AuthenticatedUser, DeferredActiveSubscriber},
+    content::questions::{Question, load_quiz_questions},
     error::{ApiError, ApiResult, ErrorCode},
     http::extract::{Path, ValidJson},
+    state::AppState,
 };
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -40,66 +42,87 @@ pub struct AnswerRequest {
     responses((status = OK, body = AttemptAnswer))
 )]
 pub async fn submit_answer(
-    WithConnection(ActiveSubscriber(user), mut connection): WithConnection<ActiveSubscriber>,
-    Path(id): Path<Uuid>,
-    ValidJson(request): ValidJson<AnswerRequest>,
+    State(state): State<AppState>,
+    gate: DeferredActiveSubscriber,
+    path: ApiResult<Path<Uuid>>,
+    request: ApiResult<ValidJson<AnswerRequest>>,
 ) -> ApiResult<Json<AttemptAnswer>> {
+    if let (Ok(Path(attempt_id)), Ok(ValidJson(request))) = (&path, &request)
+        && let Some(answer) = answer_in_batch(&state, gate.session_id, *attempt_id, request).await?
+    {
+        return Ok(Json(answer));
+    }
+
+    let user = gate.apply(&state).await?;
+    let (Path(attempt_id), ValidJson(request)) = (path?, request?);
+    match answer_alone(&state.pool, &user, attempt_id, &request).await? {
+        Some(answer) => Ok(Json(answer)),
+        // Access ended, or the attempt was discarded, during this request.
+        None => gate.apply(&state).await.and(Err(ApiError::not_found("attempt_id", attempt_id))),
+    }
+}
+
+/// The usual case. Returns `None` for an answer that is invalid, refused or skipped.
+async fn answer_in_batch(
+    state: &AppState,
+    session_id: Uuid,
+    attempt_id: Uuid,
+    request: &AnswerRequest,
+) -> ApiResult<Option<AttemptAnswer>> {
+    let questions = load_quiz_questions(&state.pool, request.question_id).await?;
+    let Ok(submission) = build_submission(&questions, session_id, attempt_id, request) else {
+        return Ok(None);
+    };
+    let answers = state.answer_batcher.submit(submission.clone()).await?;
+    answers.map(|answers| grade_submission(questions, &submission, &answers)).transpose()
+}
+
+/// Checks one condition at a time, so that an error names its cause.
+async fn answer_alone(
+    pool: &PgPool,
+    user: &AuthenticatedUser,
+    attempt_id: Uuid,
+    request: &AnswerRequest,
+) -> ApiResult<Option<AttemptAnswer>> {
+    let mut connection = pool.acquire().await?;
+    let attempt = load_attempt(&mut connection, user.id, attempt_id).await?;
+    if attempt.withdrawn {
+        return Err(ApiError::not_found("theme_id", attempt.theme_id));
+    }
+    let questions = load_quiz_questions(&mut *connection, attempt.question_ids[0]).await?;
+    let submission = build_submission(&questions, user.session_id, attempt_id, request)?;
+    let answers = store_answer_with_lock(&mut connection, submission.clone()).await?;
+    answers.map(|answers| grade_submission(questions, &submission, &answers)).transpose()
+}
+
+fn build_submission(
+    questions: &[Question],
+    session_id: Uuid,
+    attempt_id: Uuid,
+    request: &AnswerRequest,
+) -> ApiResult<AnswerSubmission> {
     let question_id = request.question_id;
-    let questions = load_quiz_questions(&mut connection, question_id).await?;
-    let Some(question) = questions.iter().find(|question| question.id == question_id) else {
-        return Err(build_answer_error(&mut connection, user.id, id, question_id).await);
-    };
+    let question =
+        questions.iter().find(|question| question.id == question_id).ok_or_else(|| {
+            let message = format!("question_id {question_id} is not in attempt_id {attempt_id}");
+            ApiError::invalid_field("questionId", message)
+        })?;
     let option_ids = normalize_selection(question, &request.option_ids)?;
+    Ok(AnswerSubmission { session_id, attempt_id, question_id, option_ids })
+}
 
-    // The row lock orders concurrent answers, and a question that has an answer keeps it.
-    let attempt = sqlx::query!(
-        r#"UPDATE attempts
-           SET last_activity_at = now(),
-               answered_question_ids = answered_question_ids
-                   || CASE WHEN $3 <> ALL(answered_question_ids) THEN ARRAY[$3::uuid] END,
-               selected_option_ids = selected_option_ids
-                   || CASE WHEN $3 <> ALL(answered_question_ids) THEN $4::uuid[] END
-           WHERE id = $1 AND user_id = $2 AND $3 = ANY(question_ids)
-             AND (finished_at IS NOT NULL OR last_activity_at > $5)
-             AND (SELECT withdrawn_at IS NULL FROM themes
-                  WHERE id = (SELECT theme_id FROM quizzes WHERE id = quiz_id))
-           RETURNING answered_question_ids, selected_option_ids,
-               (SELECT to_json(question_annotations) FROM question_annotations WHERE question_id = $3)
-                   AS "annotation!: SqlJson<QuestionAnnotation>""#,
-        id,
-        user.id,
-        question_id,
-        &option_ids,
-        calculate_idle_cutoff(),
-    )
-    .fetch_optional(&mut *connection)
-    .await?;
-    let Some(attempt) = attempt else {
-        return Err(build_answer_error(&mut connection, user.id, id, question_id).await);
-    };
-
-    AnswerLog::new(questions, &attempt.answered_question_ids, &attempt.selected_option_ids)
-        .grade_answer(&attempt.annotation)
-        .filter(|stored_answer| stored_answer.feedback.selected_option_ids == option_ids)
-        .map(Json)
+/// Fails with `answer_conflict` if the stored answer is an earlier, different one.
+fn grade_submission(
+    questions: Arc<[Question]>,
+    submission: &AnswerSubmission,
+    answers: &StoredAnswers,
+) -> ApiResult<AttemptAnswer> {
+    AnswerLog::new(questions, &answers.answered_question_ids, &answers.selected_option_ids)
+        .grade_answer(&answers.annotation)
+        .filter(|stored_answer| stored_answer.feedback.selected_option_ids == submission.option_ids)
         .ok_or_else(|| {
+            let question_id = submission.question_id;
             let message = format!("question_id {question_id} already has a different answer");
             ApiError::new(ErrorCode::AnswerConflict, message)
         })
-}
-
-async fn build_answer_error(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    attempt_id: Uuid,
-    question_id: Uuid,
-) -> ApiError {
-    match load_attempt(connection, user_id, attempt_id).await {
-        Err(error) => error,
-        Ok(attempt) if attempt.withdrawn => ApiError::not_found("theme_id", attempt.theme_id),
-        Ok(_) => {
-            let message = format!("question_id {question_id} is not in attempt_id {attempt_id}");
-            ApiError::invalid_field("questionId", message)
-        }
-    }
 }

@@ -1,4 +1,4 @@
-use axum::Json;
+use axum::{Json, extract::State};
 use sqlx::{Connection, PgConnection};
 use uuid::Uuid;
 
@@ -9,10 +9,11 @@ use super::{
 };
 use crate::{
     accounts::model::Role,
-    auth::access::{ActiveSubscriber, WithConnection},
+    auth::access::ActiveSubscriber,
     error::{ApiError, ApiResult, ErrorCode},
     http::extract::Path,
     repetition::enrollment::enroll_missed_questions,
+    state::AppState,
 };
 
 /// Finish an attempt whose questions are all answered. Repeating it returns the same result.
@@ -22,12 +23,15 @@ use crate::{
     responses((status = OK, body = Attempt))
 )]
 pub async fn finish_attempt(
-    WithConnection(ActiveSubscriber(user), mut connection): WithConnection<ActiveSubscriber>,
+    State(state): State<AppState>,
+    ActiveSubscriber(user): ActiveSubscriber,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Attempt>> {
+    let mut connection = state.quiz_connections.acquire().await?;
     let mut transaction = connection.begin().await?;
     let attempt = score_attempt(&mut transaction, user.id, id).await?;
     transaction.commit().await?;
+    state.quiz_connections.release(connection);
     Ok(Json(attempt.into()))
 }
 

@@ -3,6 +3,7 @@
 pub mod annotations;
 pub mod answer;
 pub mod answer_log;
+pub mod answer_store;
 pub mod counters;
 pub mod expiry;
 pub mod feedback;

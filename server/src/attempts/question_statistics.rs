@@ -74,7 +74,7 @@ pub async fn get_question_statistics(
 
     let rows = sqlx::query!(
         r#"SELECT questions.id, kind AS "quiz_kind: QuizKind",
-                  selection_counts AS "selection_counts!: JsonColumn<SelectionCounts>",
+                  to_json(selection_counts) AS "selection_counts!: JsonColumn<SelectionCounts>",
                   (SELECT count(*) FROM (
                        SELECT FROM questions versions
                        JOIN conversations ON conversations.question_id = versions.id

@@ -1,6 +1,6 @@
 //! The peer chart, derived from at most 101 `score_counts` rows.
 
-use axum::Json;
+use axum::{Json, extract::State};
 use num_rational::Rational64;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -9,9 +9,10 @@ use uuid::Uuid;
 use super::scoring::round_percentage;
 use crate::{
     accounts::model::Role,
-    auth::access::{ApprovedUser, WithConnection},
+    auth::access::ApprovedUser,
     error::{ApiError, ApiResult},
     http::extract::Path,
+    state::AppState,
 };
 
 /// Below this many learners, peer figures could identify an individual and are withheld.
@@ -51,9 +52,11 @@ struct ScoreCount {
     responses((status = OK, body = QuizStatistics))
 )]
 pub async fn get_quiz_statistics(
-    WithConnection(ApprovedUser(user), mut connection): WithConnection<ApprovedUser>,
+    State(state): State<AppState>,
+    ApprovedUser(user): ApprovedUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<QuizStatistics>> {
+    let mut connection = state.quiz_connections.acquire().await?;
     // One statement, so that the best score and the counts come from the same snapshot.
     let rows = sqlx::query!(
         r#"SELECT best_score AS "best_score?", score AS "score?", learner_count AS "learner_count?"
@@ -67,6 +70,7 @@ pub async fn get_quiz_statistics(
     )
     .fetch_all(&mut *connection)
     .await?;
+    state.quiz_connections.release(connection);
 
     let best_score = rows.first().ok_or_else(|| ApiError::not_found("quiz_id", id))?.best_score;
     let counts: Vec<ScoreCount> = rows

@@ -5,20 +5,20 @@ use axum::{
     http::{header::AUTHORIZATION, request::Parts},
 };
 use serde::Serialize;
-use sqlx::{PgExecutor, Postgres, pool::PoolConnection};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::tokens::TokenKind;
 use crate::{
-    accounts::model::{Role, VerificationStatus},
+    accounts::model::Role,
     error::{ApiError, ApiResult, ErrorCode},
     state::AppState,
 };
 
 /// What an account may use. Each level includes the ones before it.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, ToSchema)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
+#[sqlx(type_name = "access_level", rename_all = "camelCase")]
 pub enum AccessLevel {
     /// Own account only.
     Unverified,
@@ -39,32 +39,6 @@ pub struct AuthenticatedUser {
 }
 
 impl AuthenticatedUser {
-    /// Reads the account's current role, verification and subscription.
-    pub async fn from_session(executor: impl PgExecutor<'_>, session_id: Uuid) -> ApiResult<Self> {
-        let user = sqlx::query!(
-            r#"SELECT users.id, users.role AS "role: Role",
-                      users.verification AS "verification: VerificationStatus",
-                      (SELECT bool_or(state IN ('active', 'grace') AND expires_at > now())
-                       FROM subscriptions WHERE user_id = users.id) AS is_subscribed
-               FROM sessions JOIN users ON users.id = sessions.user_id
-               WHERE sessions.id = $1"#,
-            session_id,
-        )
-        .fetch_optional(executor)
-        .await?
-        .ok_or_else(|| ApiError::new(ErrorCode::Unauthenticated, "session is revoked"))?;
-
-        // `is_subscribed` is NULL for an account that has never had a subscription.
-        let access = match (user.role, user.verification, user.is_subscribed) {
-            (Role::Trainer | Role::Verifier, _, _) => AccessLevel::Full,
-            (_, VerificationStatus::Approved, Some(true)) => AccessLevel::Full,
-            (_, VerificationStatus::Approved, Some(false)) => AccessLevel::Lapsed,
-            (_, VerificationStatus::Approved, None) => AccessLevel::Unsubscribed,
-            _ => AccessLevel::Unverified,
-        };
-        Ok(Self { id: user.id, session_id, role: user.role, access })
-    }
-
     pub fn require_access(&self, required: AccessLevel) -> ApiResult<()> {
         if self.access >= required {
             Ok(())
@@ -100,25 +74,7 @@ impl FromRequestParts<AppState> for AuthenticatedUser {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        Self::from_session(&state.pool, read_session_id(parts, state)?).await
-    }
-}
-
-/// Applies `Gate` and passes its database connection to the handler. The quiz routes use it because
-/// each release of a connection costs a round trip.
-pub struct WithConnection<Gate>(pub Gate, pub PoolConnection<Postgres>);
-
-impl<Gate> FromRequestParts<AppState> for WithConnection<Gate>
-where
-    Gate: TryFrom<AuthenticatedUser, Error = ApiError>,
-{
-    type Rejection = ApiError;
-
-    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let session_id = read_session_id(parts, state)?;
-        let mut connection = state.pool.acquire().await?;
-        let user = AuthenticatedUser::from_session(&mut *connection, session_id).await?;
-        Ok(Self(user.try_into()?, connection))
+        state.authenticator.load_user(read_session_id(parts, state)?).await
     }
 }
 
@@ -128,20 +84,13 @@ macro_rules! define_gate {
         $(#[$attribute])*
         pub struct $name(pub AuthenticatedUser);
 
-        impl TryFrom<AuthenticatedUser> for $name {
-            type Error = ApiError;
-
-            fn try_from(user: AuthenticatedUser) -> ApiResult<Self> {
-                user.$check($required)?;
-                Ok(Self(user))
-            }
-        }
-
         impl FromRequestParts<AppState> for $name {
             type Rejection = ApiError;
 
             async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-                AuthenticatedUser::from_request_parts(parts, state).await?.try_into()
+                let user = AuthenticatedUser::from_request_parts(parts, state).await?;
+                user.$check($required)?;
+                Ok(Self(user))
             }
         }
     };
@@ -161,3 +110,26 @@ define_gate! {
 }
 define_gate! { Trainer, require_role(Role::Trainer) }
 define_gate! { Verifier, require_role(Role::Verifier) }
+
+/// The [`ActiveSubscriber`] gate, for a handler whose own statement requires full access in
+/// `session_access`, which saves a round trip. Only the token is verified so far, so the handler must
+/// call [`Self::apply`] before it does or reports anything else.
+pub struct DeferredActiveSubscriber {
+    pub session_id: Uuid,
+}
+
+impl DeferredActiveSubscriber {
+    pub async fn apply(&self, state: &AppState) -> ApiResult<AuthenticatedUser> {
+        let user = state.authenticator.load_user(self.session_id).await?;
+        user.require_access(AccessLevel::Full)?;
+        Ok(user)
+    }
+}
+
+impl FromRequestParts<AppState> for DeferredActiveSubscriber {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        Ok(Self { session_id: read_session_id(parts, state)? })
+    }
+}

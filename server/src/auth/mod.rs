@@ -1,6 +1,7 @@
 //! Credentials, sessions and the access gate.
 
 pub mod access;
+pub mod authenticator;
 pub mod client_network;
 pub mod credentials;
 pub mod limits;

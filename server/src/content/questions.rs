@@ -7,7 +7,7 @@ use std::{
 
 use lru::LruCache;
 use serde::Serialize;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgExecutor};
 use tokio::sync::Mutex;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -86,7 +86,7 @@ static QUESTION_CACHE: LazyLock<Mutex<LruCache<Uuid, Arc<[Question]>>>> =
 /// Loads, in the author's order, the questions of the quiz version that has `question_id`. The
 /// result is empty for an unknown id.
 pub async fn load_quiz_questions(
-    connection: &mut PgConnection,
+    executor: impl PgExecutor<'_>,
     question_id: Uuid,
 ) -> sqlx::Result<Arc<[Question]>> {
     if let Some(questions) = QUESTION_CACHE.lock().await.get(&question_id) {
@@ -101,7 +101,7 @@ pub async fn load_quiz_questions(
          ORDER BY questions.position, options.position",
         question_id,
     )
-    .fetch_all(connection)
+    .fetch_all(executor)
     .await?;
 
     let questions: Arc<[Question]> = group_options(&rows).into();

@@ -71,7 +71,7 @@ pub async fn load_quizzes(
                   coalesce(cardinality(open_attempts.question_ids), question_count)
                       AS "question_count!",
                   results.attempt_count AS "attempt_count?", results.best_score AS "best_score?",
-                  open_attempts.answer_count AS "open_answer_count?"
+                  cardinality(open_attempts.answered_question_ids) AS "open_answer_count?"
            FROM quizzes
            JOIN quiz_versions ON quiz_versions.id = current_version_id
            LEFT JOIN quiz_results results ON results.quiz_id = quizzes.id AND results.user_id = $1

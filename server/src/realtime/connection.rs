@@ -12,10 +12,7 @@ use super::{
     rooms::Membership,
 };
 use crate::{
-    auth::{
-        access::{AccessLevel, AuthenticatedUser},
-        tokens::TokenKind,
-    },
+    auth::{access::AccessLevel, tokens::TokenKind},
     error::{ApiError, ApiResult},
     state::AppState,
 };
@@ -60,11 +57,11 @@ async fn join_user_room<'a>(
     token: &str,
 ) -> ApiResult<(Membership<'a>, Duration)> {
     let claims = state.token_keys.verify_token(token, TokenKind::Access)?;
-    let user = AuthenticatedUser::from_session(&state.pool, claims.session_id).await?;
+    let user = state.authenticator.load_user(claims.session_id).await?;
     user.require_access(AccessLevel::Unsubscribed)?;
     let membership = state.rooms.join_room(user.id, user.session_id);
     // A session that ended between the first read and the join has no event left to close it.
-    AuthenticatedUser::from_session(&state.pool, claims.session_id).await?;
+    state.authenticator.load_user(claims.session_id).await?;
 
     let remaining_seconds = u64::try_from(claims.expires_at - Utc::now().timestamp());
     Ok((membership, Duration::from_secs(remaining_seconds.unwrap_or(0))))

@@ -127,7 +127,8 @@ pub async fn load_revisions(
                (SELECT created_at FROM bookmarks
                 WHERE user_id = $1 AND theme_id = revisions.theme_id),
                (SELECT min(started_at) FROM attempts JOIN quizzes ON quizzes.id = quiz_id
-                WHERE user_id = $1 AND theme_id = revisions.theme_id AND answer_count > 0))
+                WHERE user_id = $1 AND theme_id = revisions.theme_id
+                  AND answered_question_ids <> '{}'))
            ORDER BY published_at DESC"#,
         user_id,
         theme_ids,

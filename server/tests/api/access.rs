@@ -1,5 +1,6 @@
 //! One test per row of the access table.
 
+use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
 
@@ -79,4 +80,18 @@ async fn subscription_does_not_replace_verification(pool: PgPool) {
     server.execute_sql("UPDATE users SET verification = 'pending'").await;
 
     learner.get("/themes").await.assert_error(403, UNVERIFIED);
+}
+
+#[sqlx::test(migrations = false)]
+async fn concurrent_requests_each_get_their_own_access(pool: PgPool) {
+    let server = spawn_test_server(pool).await;
+    let revoked_user = server.create_user(Subscriber).await;
+    server.execute_sql("DELETE FROM sessions").await;
+    let users =
+        [revoked_user, server.create_user(Pending).await, server.create_user(Subscriber).await];
+
+    let responses = join_all(users.iter().cycle().take(12).map(|user| user.get("/themes"))).await;
+
+    let statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
+    assert_eq!(statuses, [401, 403, 200].repeat(4));
 }

@@ -5,6 +5,8 @@ mod accounts;
 mod attempts;
 mod auth;
 mod authoring;
+mod batching;
+mod connection_cache;
 mod content;
 mod discussions;
 mod http;

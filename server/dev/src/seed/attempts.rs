@@ -110,7 +110,9 @@ async fn load_quizzes(
             visible_at: row
                 .visible_at
                 .with_context(|| format!("theme_id {theme_id} is not published"))?,
-            questions: load_quiz_questions(transaction, row.first_question_id).await?.to_vec(),
+            questions: load_quiz_questions(&mut *transaction, row.first_question_id)
+                .await?
+                .to_vec(),
         });
     }
     Ok(quizzes)

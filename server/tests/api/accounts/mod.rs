@@ -93,17 +93,3 @@ async fn count_learners(server: &TestServer, quiz_id: Uuid) -> i64 {
     .await
     .unwrap()
 }
-
-/// Waits until a statement on the test's database is blocked by another transaction.
-pub async fn wait_for_blocked_statement(pool: &PgPool) {
-    wait_until(async || {
-        sqlx::query_scalar(
-            "SELECT EXISTS (SELECT FROM pg_stat_activity
-                            WHERE datname = current_database() AND wait_event_type = 'Lock')",
-        )
-        .fetch_one(pool)
-        .await
-        .unwrap()
-    })
-    .await;
-}

@@ -82,3 +82,19 @@ async fn result_of_a_withdrawn_theme_has_a_score_but_no_questions(pool: PgPool) 
         json!([true, 100, [], []]),
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn database_refuses_an_inconsistent_result(pool: PgPool) {
+    let (_server, theme, learner) = set_up_quiz(pool.clone(), build_questions(1)).await;
+    learner.complete_quiz(theme.quiz_id, 1).await;
+
+    for statement in [
+        "UPDATE attempts SET score = 101",
+        "UPDATE attempts SET score = NULL",
+        "UPDATE attempts SET question_ids = ARRAY[gen_random_uuid()]",
+        "UPDATE attempts SET question_ids = question_ids || gen_random_uuid()",
+    ] {
+        let error = sqlx::query(statement).execute(&pool).await.unwrap_err();
+        assert!(error.as_database_error().unwrap().is_check_violation(), "{statement}");
+    }
+}

@@ -1,4 +1,5 @@
 mod answer;
+mod answer_batches;
 mod finish;
 mod peer_rates;
 mod question_statistics;

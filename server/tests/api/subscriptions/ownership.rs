@@ -1,7 +1,6 @@
 //! Who may send a receipt, and which account its subscription belongs to.
 
 use super::{mock_app_store::*, *};
-use crate::accounts::wait_for_blocked_statement;
 
 const OWNED: &str = "receipt_owned_by_another_account";
 

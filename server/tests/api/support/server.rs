@@ -99,3 +99,17 @@ pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
     };
     timeout(Duration::from_secs(30), poll).await.expect("condition did not become true");
 }
+
+/// Waits until a statement on the test's database is blocked by another transaction.
+pub async fn wait_for_blocked_statement(pool: &PgPool) {
+    wait_until(async || {
+        sqlx::query_scalar(
+            "SELECT EXISTS (SELECT FROM pg_stat_activity
+                            WHERE datname = current_database() AND wait_event_type = 'Lock')",
+        )
+        .fetch_one(pool)
+        .await
+        .unwrap()
+    })
+    .await;
+}
