@@ -4,12 +4,13 @@ import type { TokenStorage } from '../../shared/services/TokenStorage';
 
 /** Keeps the refresh tokens of signed-out sessions until the server has answered their logout. */
 export class RevocationQueue {
-  private refreshTokens = new Set<string>();
+  private readonly refreshTokens = new Set<string>();
 
   constructor(private readonly tokenStorage: TokenStorage) {}
 
   async restoreTokens(): Promise<void> {
-    this.refreshTokens = new Set(await this.tokenStorage.loadPendingRevocations().catch(() => []));
+    const storedTokens = await this.tokenStorage.loadPendingRevocations().catch(() => []);
+    storedTokens.forEach((refreshToken) => this.refreshTokens.add(refreshToken));
   }
 
   hasToken(refreshToken: string): boolean {
@@ -17,6 +18,8 @@ export class RevocationQueue {
   }
 
   async addToken(refreshToken: string): Promise<void> {
+    // Reads again, so that the save cannot erase tokens that a failed read left out.
+    await this.restoreTokens();
     this.refreshTokens.add(refreshToken);
     await this.saveTokens();
   }

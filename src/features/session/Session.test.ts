@@ -163,6 +163,20 @@ describe('revocation', () => {
     expect(await context.services.tokenStorage.loadPendingRevocations()).toEqual(['refresh']);
   });
 
+  it('survives a failed read followed by another sign-out', async () => {
+    const context = await signOutOffline();
+    const { tokenStorage } = context.services;
+    jest
+      .spyOn(tokenStorage, 'loadPendingRevocations')
+      .mockRejectedValueOnce(new Error('keychain is locked'));
+    const session = await restartSession(context);
+    await session.startSession(NEW_TOKENS);
+
+    await session.endSession();
+
+    expect(await tokenStorage.loadPendingRevocations()).toEqual(['refresh', 'new-refresh']);
+  });
+
   it('is sent although it cannot be stored', async () => {
     const { session, services } = await createTestContext();
     jest
