@@ -8,13 +8,16 @@ pub async fn adjust_attempt_counts(
     attempt_ids: &[Uuid],
     delta: i32,
 ) -> sqlx::Result<()> {
+    // `(SELECT $1)` hides the array's length, for which PostgreSQL would plan each execution anew.
     sqlx::query!(
         "INSERT INTO selection_counts (origin_id, option_positions, learner_count)
-         SELECT origin_id,
-                ARRAY(SELECT position FROM options WHERE id = ANY(option_ids) ORDER BY position),
+         SELECT (SELECT origin_id FROM question_origins WHERE question_id = answered.question_id),
+                ARRAY(SELECT position FROM options
+                      WHERE question_id = answered.question_id AND id = ANY(selected_option_ids)
+                      ORDER BY position),
                 $2
-         FROM attempt_answers JOIN question_origins USING (question_id)
-         WHERE attempt_id = ANY($1)
+         FROM attempts, unnest(answered_question_ids) AS answered (question_id)
+         WHERE attempts.id = ANY((SELECT $1::uuid[])::uuid[])
          ORDER BY 1, 2
          ON CONFLICT (origin_id, option_positions) DO UPDATE
          SET learner_count = selection_counts.learner_count + excluded.learner_count",
