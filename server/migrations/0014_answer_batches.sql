@@ -10,31 +10,29 @@ CREATE TYPE answer_submission AS (
 ALTER TABLE attempts SET (fillfactor = 70);
 
 -- PostgreSQL parses every CHECK and generated column of a table again for each statement that
--- writes it. A trigger enforces the same rules only when an attempt is created or scored.
+-- writes it. The rules about the result move to a trigger that an answer does not fire.
 ALTER TABLE attempts
-    DROP CONSTRAINT attempts_check,
     DROP CONSTRAINT attempts_check1,
     DROP CONSTRAINT attempts_check2,
     DROP CONSTRAINT attempts_score_check,
     DROP COLUMN answer_count;
 
-CREATE FUNCTION check_attempt() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION check_attempt_result() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    IF NOT NEW.answered_question_ids <@ NEW.question_ids
-        OR NEW.score NOT BETWEEN 0 AND 100
+    IF NEW.score NOT BETWEEN 0 AND 100
         OR num_nulls(NEW.finished_at, NEW.attempt_number, NEW.score) NOT IN (0, 3)
         OR (NEW.finished_at IS NOT NULL
             AND cardinality(NEW.answered_question_ids) <> cardinality(NEW.question_ids))
     THEN
-        RAISE check_violation USING MESSAGE = format('attempt_id %s is inconsistent', NEW.id);
+        RAISE check_violation USING MESSAGE = format('result of attempt_id %s is inconsistent', NEW.id);
     END IF;
     RETURN NULL;
 END
 $$;
 
-CREATE CONSTRAINT TRIGGER attempts_are_consistent
+CREATE CONSTRAINT TRIGGER attempt_result_is_consistent
 AFTER INSERT OR UPDATE OF question_ids, finished_at, attempt_number, score ON attempts
-FOR EACH ROW EXECUTE FUNCTION check_attempt();
+FOR EACH ROW EXECUTE FUNCTION check_attempt_result();
 
 CREATE TYPE selection_count AS (option_positions integer[], learner_count integer);
 

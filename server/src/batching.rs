@@ -18,7 +18,7 @@ use crate::{
 pub const MAX_BATCH_SIZE: usize = 128;
 /// How long inputs wait for the running batch, so that a stalled statement delays no other batch.
 const MAX_QUEUE_TIME: Duration = Duration::from_millis(10);
-const STATEMENT_TIMEOUT: Duration = Duration::from_secs(30);
+const BATCH_TIMEOUT: Duration = Duration::from_secs(30);
 
 /// Outputs by the 1-based position of their input, as `WITH ORDINALITY` numbers it.
 pub type BatchOutputs<Output> = HashMap<i64, Output>;
@@ -73,6 +73,7 @@ async fn dispatch_batches<Statement: BatchStatement>(
         // SQLx's log lines carry the id of the batch's first request.
         let span = calls[0].span.clone();
         let batch = run_batch(connections.clone(), mem::take(&mut calls)).instrument(span);
+        // After the timeout, the batch keeps running beside the next one.
         timeout(MAX_QUEUE_TIME, tokio::spawn(batch)).await.ok();
     }
 }
@@ -89,8 +90,8 @@ async fn run_batch<Statement: BatchStatement>(
         connections.release(connection);
         Ok::<_, Arc<sqlx::Error>>(outputs)
     };
-    let Ok(mut result) = timeout(STATEMENT_TIMEOUT, execution).await else {
-        tracing::error!("batched statement did not complete within {STATEMENT_TIMEOUT:?}");
+    let Ok(mut result) = timeout(BATCH_TIMEOUT, execution).await else {
+        tracing::error!("batched statement did not complete within {BATCH_TIMEOUT:?}");
         return;
     };
 

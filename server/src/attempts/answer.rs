@@ -48,22 +48,20 @@ pub async fn submit_answer(
     request: ApiResult<ValidJson<AnswerRequest>>,
 ) -> ApiResult<Json<AttemptAnswer>> {
     if let (Ok(Path(attempt_id)), Ok(ValidJson(request))) = (&path, &request)
-        && let Some(answer) = answer_in_batch(&state, gate.session_id, *attempt_id, request).await?
+        && let Some(answer) =
+            submit_batched_answer(&state, gate.session_id, *attempt_id, request).await?
     {
         return Ok(Json(answer));
     }
 
-    let user = gate.apply(&state).await?;
+    // A refusal of access precedes an invalid `path` or `request`.
+    let user = gate.authorize_user(&state).await?;
     let (Path(attempt_id), ValidJson(request)) = (path?, request?);
-    match answer_alone(&state.pool, &user, attempt_id, &request).await? {
-        Some(answer) => Ok(Json(answer)),
-        // Access ended, or the attempt was discarded, during this request.
-        None => gate.apply(&state).await.and(Err(ApiError::not_found("attempt_id", attempt_id))),
-    }
+    Ok(Json(submit_unbatched_answer(&state.pool, &user, attempt_id, &request).await?))
 }
 
 /// The usual case. Returns `None` for an answer that is invalid, refused or skipped.
-async fn answer_in_batch(
+async fn submit_batched_answer(
     state: &AppState,
     session_id: Uuid,
     attempt_id: Uuid,
@@ -78,12 +76,12 @@ async fn answer_in_batch(
 }
 
 /// Checks one condition at a time, so that an error names its cause.
-async fn answer_alone(
+async fn submit_unbatched_answer(
     pool: &PgPool,
     user: &AuthenticatedUser,
     attempt_id: Uuid,
     request: &AnswerRequest,
-) -> ApiResult<Option<AttemptAnswer>> {
+) -> ApiResult<AttemptAnswer> {
     let mut connection = pool.acquire().await?;
     let attempt = load_attempt(&mut connection, user.id, attempt_id).await?;
     if attempt.withdrawn {
@@ -91,8 +89,13 @@ async fn answer_alone(
     }
     let questions = load_quiz_questions(&mut *connection, attempt.question_ids[0]).await?;
     let submission = build_submission(&questions, user.session_id, attempt_id, request)?;
-    let answers = store_answer_with_lock(&mut connection, submission.clone()).await?;
-    answers.map(|answers| grade_submission(questions, &submission, &answers)).transpose()
+    let answers =
+        store_answer_with_lock(&mut connection, submission.clone()).await?.ok_or_else(|| {
+            let message =
+                format!("attempt_id {attempt_id} or its access changed during the request");
+            ApiError::new(ErrorCode::StateConflict, message)
+        })?;
+    grade_submission(questions, &submission, &answers)
 }
 
 fn build_submission(

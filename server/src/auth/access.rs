@@ -111,15 +111,15 @@ define_gate! {
 define_gate! { Trainer, require_role(Role::Trainer) }
 define_gate! { Verifier, require_role(Role::Verifier) }
 
-/// The [`ActiveSubscriber`] gate, for a handler whose own statement requires full access in
-/// `session_access`, which saves a round trip. Only the token is verified so far, so the handler must
-/// call [`Self::apply`] before it does or reports anything else.
+/// The [`ActiveSubscriber`] gate for a handler whose own statement requires full access in
+/// `session_access`, which saves a round trip. It verifies only the token: unless that statement
+/// succeeds, call [`Self::authorize_user`] before returning data or a client error.
 pub struct DeferredActiveSubscriber {
     pub session_id: Uuid,
 }
 
 impl DeferredActiveSubscriber {
-    pub async fn apply(&self, state: &AppState) -> ApiResult<AuthenticatedUser> {
+    pub async fn authorize_user(&self, state: &AppState) -> ApiResult<AuthenticatedUser> {
         let user = state.authenticator.load_user(self.session_id).await?;
         user.require_access(AccessLevel::Full)?;
         Ok(user)

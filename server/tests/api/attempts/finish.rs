@@ -91,7 +91,7 @@ async fn database_refuses_an_inconsistent_result(pool: PgPool) {
     for statement in [
         "UPDATE attempts SET score = 101",
         "UPDATE attempts SET score = NULL",
-        "UPDATE attempts SET question_ids = ARRAY[gen_random_uuid()]",
+        "UPDATE attempts SET answered_question_ids = ARRAY[gen_random_uuid()]",
         "UPDATE attempts SET question_ids = question_ids || gen_random_uuid()",
     ] {
         let error = sqlx::query(statement).execute(&pool).await.unwrap_err();
