@@ -6,7 +6,7 @@ import type {
   Thread,
   ThreadKind,
 } from '../../shared/api/generated/api.schemas';
-import type { Page } from '../../shared/api/queries';
+import { type Page, updatePageItems } from '../../shared/api/queries';
 import type { Post } from './post';
 
 export type ThreadFilter = 'all' | ThreadKind;
@@ -45,11 +45,7 @@ export function findListedThread(queryClient: QueryClient, threadId: string): Th
 function updatePostLists(queryClient: QueryClient, updateItems: (posts: Post[]) => Post[]): void {
   queryClient.setQueriesData<PostPages>(
     { queryKey: POST_LISTS_KEY },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
-      },
+    (data) => data && updatePageItems(data, updateItems),
   );
 }
 

@@ -1,7 +1,7 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import type { Theme } from '../../shared/api/generated/api.schemas';
-import type { Page } from '../../shared/api/queries';
+import { type Page, updatePageItems } from '../../shared/api/queries';
 import { DISCUSSION_KEYS } from '../discussions/postCache';
 import { THEMES_QUERY_KEY } from './themeQueries';
 
@@ -17,11 +17,10 @@ export function removeWithdrawnThemes(
   for (const queryKey of THEME_LIST_KEYS) {
     const data = queryClient.getQueryData<InfiniteData<Page<ListedTheme>>>(queryKey);
     if (data?.pages.some(({ items }) => items.some(isWithdrawn))) {
-      const pages = data.pages.map((page) => ({
-        ...page,
-        items: page.items.filter((theme) => !isWithdrawn(theme)),
-      }));
-      queryClient.setQueryData(queryKey, { ...data, pages });
+      queryClient.setQueryData(
+        queryKey,
+        updatePageItems(data, (themes) => themes.filter((theme) => !isWithdrawn(theme))),
+      );
       // This replaces a request in progress, whose response could still hold the theme.
       queryClient.invalidateQueries({ queryKey });
     }

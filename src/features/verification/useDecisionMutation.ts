@@ -11,6 +11,7 @@ import type {
   PendingSubmissionPage,
 } from '../../shared/api/generated/api.schemas';
 import { approveSubmission, rejectSubmission } from '../../shared/api/generated/verification';
+import { updatePageItems } from '../../shared/api/queries';
 import { i18n } from '../../shared/i18n';
 import { showErrorToast, showToast } from '../../shared/ui/toast';
 import { useDraft } from '../drafts/useDraft';
@@ -36,7 +37,7 @@ export function useDecisionMutation(
     queryClient.setQueryData<InfiniteData<PendingSubmissionPage>>(
       QUEUE_PAGES_QUERY_KEY,
       (data) =>
-        data && { ...data, pages: data.pages.map((page) => removeItem(page, submission.id)) },
+        data && updatePageItems(data, (items) => items.filter(({ id }) => id !== submission.id)),
     );
     queryClient.invalidateQueries({ queryKey: QUEUE_QUERY_KEY });
     onDequeued();
@@ -58,8 +59,4 @@ export function useDecisionMutation(
       }
     },
   });
-}
-
-function removeItem(page: PendingSubmissionPage, submissionId: string): PendingSubmissionPage {
-  return { ...page, items: page.items.filter((item) => item.id !== submissionId) };
 }

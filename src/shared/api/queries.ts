@@ -22,6 +22,17 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
+/** A copy of `data` with `updateItems` applied to the items of each page. */
+export function updatePageItems<Item, PageParam>(
+  data: InfiniteData<Page<Item>, PageParam>,
+  updateItems: (items: Item[]) => Item[],
+): InfiniteData<Page<Item>, PageParam> {
+  return {
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
+  };
+}
+
 /** Options for `useInfiniteQuery` over a cursor-paginated list. The query's `data` is its items. */
 export function createPagedQueryOptions<Item>(
   queryKey: QueryKey,
