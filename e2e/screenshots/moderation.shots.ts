@@ -26,6 +26,13 @@ test('reports and suspended members', async ({ page }) => {
   await captureScreen(page, 'reports-suspended-empty');
 });
 
+test('reports during a decision', async ({ page }) => {
+  await openReports(page);
+  await stallRequests(page, '/staff/reports/*-*');
+  await getButton(page, 'Hide').first().click();
+  await captureScreen(page, 'reports-deciding');
+});
+
 test('reports, empty, loading and failed', async ({ page }) => {
   await mockResponse(page, '/staff/reports?*', EMPTY_PAGE);
   await openReports(page);
